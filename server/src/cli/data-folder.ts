@@ -1,0 +1,36 @@
+import { chmodSync, existsSync, mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { type Database, openDatabase } from '../database/database';
+import { postgresEngine, sqliteEngine } from '../database/engines';
+import { migrations } from '../features';
+
+export interface DataOptions {
+  data: string;
+}
+
+export const sqliteFileIn = (folder: string): string => join(folder, 'workforce.sqlite');
+
+/** Opens the folder's SQLite file, or PostgreSQL where an address is given. Makes what is missing. */
+export function openData(folder: string, databaseUrl = process.env.DATABASE_URL): Promise<Database> {
+  mkdirSync(folder, { recursive: true });
+  chmodSync(folder, 0o700);
+  return openDatabase(
+    databaseUrl ? postgresEngine(databaseUrl) : sqliteEngine(sqliteFileIn(folder)),
+    migrations,
+  );
+}
+
+export async function holdings({ reader }: Database): Promise<'nothing' | 'sample' | 'organisation'> {
+  const org = await reader.selectFrom('org').select('isSample').executeTakeFirst();
+  if (!org) return 'nothing';
+  return org.isSample ? 'sample' : 'organisation';
+}
+
+export async function openOrganisation(folder: string): Promise<Database> {
+  const missing = new Error(`There is no organisation in ${folder}. Make one with "workforce init".`);
+  if (!process.env.DATABASE_URL && !existsSync(sqliteFileIn(folder))) throw missing;
+  const database = await openData(folder);
+  if ((await holdings(database)) !== 'nothing') return database;
+  await database.close();
+  throw missing;
+}

@@ -1,0 +1,71 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import pg from 'pg';
+import type { Db, Tables } from './tables';
+
+export type EngineName = 'sqlite' | 'postgres';
+
+export interface Engine {
+  name: EngineName;
+  reader: Db;
+  writer: Db;
+  beginStatements: string[];
+}
+
+export const IN_MEMORY = ':memory:';
+
+const MAX_CACHED_STATEMENTS = 500;
+const WRITE_LOCK_KEY = 7_301_001;
+
+function connectSqlite(file: string): Db {
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  // Kysely prepares each query afresh, which costs more than running most of ours.
+  const statements = new Map<string, Sqlite.Statement>();
+  const prepare = (sql: string): Sqlite.Statement => {
+    let statement = statements.get(sql);
+    if (!statement) {
+      if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
+      statement = connection.prepare(sql);
+      statements.set(sql, statement);
+    }
+    return statement;
+  };
+  return new Kysely<Tables>({
+    dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }),
+  });
+}
+
+export function sqliteEngine(file: string): Engine {
+  const writer = connectSqlite(file);
+  // A second connection reads while a commit is being gathered, and sees none of it.
+  const reader = file === IN_MEMORY ? writer : connectSqlite(file);
+  return { name: 'sqlite', reader, writer, beginStatements: ['begin immediate'] };
+}
+
+function connectPostgres(connectionString: string, max: number): Db {
+  const types = new pg.TypeOverrides();
+  // Counts come back as 64-bit integers, which pg would hand over as text.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, max, types });
+  // The pool replaces a broken connection; with no listener, its error would end the process.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
+
+export function postgresEngine(url: string): Engine {
+  return {
+    name: 'postgres',
+    reader: connectPostgres(url, 10),
+    writer: connectPostgres(url, 1),
+    beginStatements: ['begin', `select pg_advisory_xact_lock(${WRITE_LOCK_KEY})`],
+  };
+}
+
+export function isDuplicateKey(error: unknown): boolean {
+  const code = error instanceof Error && 'code' in error ? error.code : null;
+  return code === 'SQLITE_CONSTRAINT_PRIMARYKEY' || code === 'SQLITE_CONSTRAINT_UNIQUE' || code === '23505';
+}

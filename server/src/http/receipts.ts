@@ -1,0 +1,89 @@
+import { createHash } from 'node:crypto';
+import type { Receipted, WriteBody } from '@workforce/core/api';
+import { compareText } from '@workforce/core/collections';
+import type { Database } from '../database/database';
+import { isDuplicateKey } from '../database/engines';
+import { type Db, type Migrations, refersTo, required } from '../database/tables';
+import { againstRules, Refused } from './refusal';
+
+export const receiptMigrations: Migrations = {
+  '0030-receipts': {
+    async up(db) {
+      await db.schema
+        .createTable('receipts')
+        .addColumn('userId', 'text', refersTo('users'))
+        .addColumn('id', 'text', required)
+        .addColumn('fingerprint', 'text', required)
+        .addColumn('status', 'integer', required)
+        .addColumn('reply', 'text', required)
+        .addPrimaryKeyConstraint('receipts_key', ['userId', 'id'])
+        .execute();
+    },
+  },
+};
+
+export interface Answer {
+  status: number;
+  /** JSON. */
+  reply: string;
+}
+
+interface Attempt {
+  userId: string;
+  path: string;
+  body: WriteBody;
+}
+
+const idConflict = (): Refused => againstRules('id_conflict', 'This id was already used for something else.');
+
+function inKeyOrder(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  const fields = Object.entries(value).filter(([, field]) => field !== null);
+  return Object.fromEntries(fields.sort(([a], [b]) => compareText(a, b)));
+}
+
+function fingerprintOf({ path, body }: Attempt): string {
+  const content = JSON.stringify({ ...body, sentAt: undefined }, inKeyOrder);
+  return createHash('sha256').update(path).update(content).digest('base64url');
+}
+
+/** Gives a write its effect once. A repeat gets the first answer, be it a reply or a refusal. */
+export async function writeOnce(
+  database: Database,
+  attempt: Attempt,
+  effect: (db: Db) => Promise<object>,
+): Promise<Answer> {
+  const { userId } = attempt;
+  const { id } = attempt.body;
+  const fingerprint = fingerprintOf(attempt);
+
+  const firstAnswerOr = (answerWith: (db: Db) => Promise<Answer>): Promise<Answer> =>
+    database.write(async (db) => {
+      const receipt = await db
+        .selectFrom('receipts')
+        .select(['fingerprint', 'status', 'reply'])
+        .where('userId', '=', userId)
+        .where('id', '=', id)
+        .executeTakeFirst();
+      if (receipt && receipt.fingerprint !== fingerprint) throw idConflict();
+      if (receipt) return receipt;
+      const answer = await answerWith(db);
+      await db
+        .insertInto('receipts')
+        .values({ userId, id, fingerprint, ...answer })
+        .execute();
+      return answer;
+    });
+
+  try {
+    return await firstAnswerOr(async (db) => {
+      const reply: Receipted = { ...(await effect(db)), receipt: id };
+      return { status: 200, reply: JSON.stringify(reply) };
+    });
+  } catch (error) {
+    if (isDuplicateKey(error)) throw idConflict();
+    // A missing photo can be sent again, so that refusal is not the write's last word.
+    if (!(error instanceof Refused) || error.details.missingMedia) throw error;
+    return firstAnswerOr(async () => ({ status: error.status, reply: JSON.stringify(error.body) }));
+  }
+}

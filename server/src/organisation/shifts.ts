@@ -1,0 +1,53 @@
+import { addDays, wholeMinutes } from '@workforce/core/dates';
+import type { Shift } from '@workforce/core/organisation';
+import { shiftWindow } from '@workforce/core/plan';
+import { dateInZone } from '@workforce/core/zone';
+import { z } from 'zod';
+import type { Db } from '../database/tables';
+import { upsert } from '../database/upsert';
+import { adminResource } from '../http/admin-resource';
+import type { Api, Context } from '../http/api';
+import { clockTime, name } from '../http/fields';
+import { invalidField } from '../http/refusal';
+import { listShifts } from './queries';
+
+function checkBreak(shift: Pick<Shift, 'start' | 'end' | 'breakMin'>): void {
+  const { start, end } = shiftWindow('2000-01-01', shift, 'UTC');
+  if (shift.breakMin >= wholeMinutes(end - start))
+    throw invalidField('breakMin', 'must be shorter than the shift');
+}
+
+async function nextColourIndex(db: Db): Promise<number> {
+  return Math.max(-1, ...(await listShifts(db)).map(({ colourIndex }) => colourIndex)) + 1;
+}
+
+/** New hours reach every scheduled day but the past ones, and today's if it has already ended. */
+async function retimeComingDays({ db, now, setup }: Context, before: Shift, after: Shift): Promise<void> {
+  const { timezone } = setup.org;
+  const today = dateInZone(now, timezone);
+  const firstDate = shiftWindow(today, before, timezone).end <= now ? addDays(today, 1) : today;
+  await db
+    .updateTable('scheduleEntries')
+    .set({ start: after.start, end: after.end, breakMin: after.breakMin })
+    .where('shiftId', '=', after.id)
+    .where('date', '>=', firstDate)
+    .execute();
+}
+
+export function shiftRoutes(api: Api): void {
+  adminResource(api, {
+    kind: 'shifts',
+    noun: 'shift',
+    schema: z.object({ name, start: clockTime, end: clockTime, breakMin: z.int().min(0) }),
+    defaults: { breakMin: 0 },
+    list: listShifts,
+    async save(context, fields, before) {
+      checkBreak(fields);
+      const shift = { ...fields, colourIndex: before?.colourIndex ?? (await nextColourIndex(context.db)) };
+      await upsert(context.db, 'shifts', shift);
+      if (before) await retimeComingDays(context, before, shift);
+    },
+    usedBy: [['scheduleEntries', 'shiftId', 'scheduled days']],
+    remove: ({ db }, { id }) => db.deleteFrom('shifts').where('id', '=', id).execute(),
+  });
+}

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { inChunks, indexById } from '@workforce/core/collections';
+import type { DateRange } from '@workforce/core/dates';
+import type { Shift } from '@workforce/core/organisation';
+import type { ScheduleEntry } from '@workforce/core/plan';
+import { type Db, ROWS_PER_INSERT } from '../database/tables';
+import type { Setup } from '../organisation/setup';
+import type { EntryRow } from './tables';
+
+function toEntry({ start, end, breakMin, ...entry }: EntryRow, shifts: Map<string, Shift>): ScheduleEntry {
+  const shift = entry.shiftId ? shifts.get(entry.shiftId) : undefined;
+  return {
+    ...entry,
+    isOff: entry.shiftId === null,
+    shift: shift && start && end ? { ...shift, start, end, breakMin: breakMin ?? 0 } : null,
+  };
+}
+
+export async function loadEntries(
+  { db, setup }: { db: Db; setup: Setup },
+  userIds: readonly string[],
+  { from, to }: DateRange,
+): Promise<ScheduleEntry[]> {
+  const rows = await db
+    .selectFrom('scheduleEntries')
+    .selectAll()
+    .where('userId', 'in', userIds)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .orderBy('userId')
+    .orderBy('date')
+    .execute();
+  const shifts = indexById(setup.shifts);
+  return rows.map((row) => toEntry(row, shifts));
+}
+
+export type NewEntry = Pick<ScheduleEntry, 'userId' | 'date' | 'shift' | 'assignedBy' | 'assignedAt'>;
+
+/** Adds entries on dates that have none. One with no shift is an off day. */
+export async function insertEntries(db: Db, entries: readonly NewEntry[]): Promise<void> {
+  const rows = entries.map(({ shift, ...entry }): EntryRow => ({
+    ...entry,
+    id: randomUUID(),
+    shiftId: shift?.id ?? null,
+    start: shift?.start ?? null,
+    end: shift?.end ?? null,
+    breakMin: shift?.breakMin ?? null,
+  }));
+  for (const chunk of inChunks(rows, ROWS_PER_INSERT))
+    await db.insertInto('scheduleEntries').values(chunk).execute();
+}

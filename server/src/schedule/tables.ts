@@ -1,0 +1,36 @@
+import type { ClockTime } from '@workforce/core/dates';
+import type { ScheduleEntry } from '@workforce/core/plan';
+import { mayReferTo, type Migrations, refersTo, required } from '../database/tables';
+
+/** With no shift it is an off day. The hours are a copy, so that editing the shift leaves past days alone. */
+export interface EntryRow extends Omit<ScheduleEntry, 'isOff' | 'shift'> {
+  start: ClockTime | null;
+  end: ClockTime | null;
+  breakMin: number | null;
+}
+
+declare module '../database/tables' {
+  interface Tables {
+    scheduleEntries: EntryRow;
+  }
+}
+
+export const migrations: Migrations = {
+  '0050-schedule': {
+    async up(db) {
+      await db.schema
+        .createTable('scheduleEntries')
+        .addColumn('userId', 'text', refersTo('users'))
+        .addColumn('date', 'text', required)
+        .addColumn('id', 'text', required)
+        .addColumn('shiftId', 'text', mayReferTo('shifts'))
+        .addColumn('start', 'text')
+        .addColumn('end', 'text')
+        .addColumn('breakMin', 'integer')
+        .addColumn('assignedBy', 'text', refersTo('users'))
+        .addColumn('assignedAt', 'text', required)
+        .addPrimaryKeyConstraint('schedule_entries_key', ['userId', 'date'])
+        .execute();
+    },
+  },
+};
