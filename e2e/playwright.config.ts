@@ -1,0 +1,28 @@
+import { execSync } from 'node:child_process';
+import { defineConfig } from '@playwright/test';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  (execSync('command -v chromium chromium-browser google-chrome || true', {
+    encoding: 'utf8',
+    shell: 'bash',
+  }).split('\n')[0] ||
+    undefined);
+
+export default defineConfig({
+  outputDir: 'output/results',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    ignoreHTTPSErrors: true,
+    // Far from the sample organisation's zone, so that a time shown on the phone's own clock is caught.
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath },
+  },
+});

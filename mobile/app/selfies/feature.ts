@@ -1,0 +1,3 @@
+import type { Feature } from '@/hooks/use-features';
+
+export const selfiesFeature: Feature = {};

@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colours, type Tone } from '@/constants/theme';
+import { Icon, IconDisc, type IconName } from './icon';
+import { Card, Inline, Stack } from './layout';
+import { Pill, type PillProps } from './pill';
+import { Caption, Text } from './text';
+import { Touchable } from './touchable';
+
+export interface RowProps {
+  title: string;
+  detail?: string;
+  /** A small line above the title. */
+  overline?: string;
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  pill?: PillProps | null;
+  /** Marks under the text, such as flags. */
+  tags?: readonly PillProps[];
+  trailing?: ReactNode;
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+/** The one shape for every punch, request, person and setting in a list. */
+export function Row({
+  title,
+  detail,
+  overline,
+  icon,
+  tone,
+  leading,
+  pill,
+  tags = [],
+  trailing,
+  onPress,
+  children,
+}: RowProps): ReactElement {
+  const content = (
+    <Inline gap="md">
+      {leading ?? (icon && <IconDisc name={icon} tone={tone} />)}
+      <Stack gap="xs" grow>
+        <View>
+          {!!overline && <Caption>{overline}</Caption>}
+          <Text weight="semibold">{title}</Text>
+          {!!detail && <Caption>{detail}</Caption>}
+        </View>
+        {tags.length > 0 && (
+          <Inline gap="xs" wrap>
+            {tags.map((tag) => (
+              <Pill key={tag.label} {...tag} />
+            ))}
+          </Inline>
+        )}
+        {children}
+      </Stack>
+      {pill && (
+        <View style={styles.pill}>
+          <Pill {...pill} />
+        </View>
+      )}
+      {trailing ?? (onPress && !pill && <Icon name="chevron-forward" size={18} colour={colours.muted} />)}
+    </Inline>
+  );
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+export function CardRow(props: RowProps): ReactElement {
+  return (
+    <Card>
+      <Row {...props} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ pill: { maxWidth: '40%' } });

@@ -1,0 +1,89 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { i18n } from '@lingui/core';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colours, radii, space } from '@/constants/theme';
+import { usePhoneState } from '@/store';
+import { Button, IconButton } from './button';
+import { Inline, Stack } from './layout';
+import { Text } from './text';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open while it is rendered. Each opening therefore starts with fresh state. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const locked = usePhoneState(({ signIn }) => signIn.locked);
+  return (
+    <Modal
+      visible={!locked}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <GestureHandlerRootView style={styles.fill}>
+          <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            topInset={insets.top + space.lg}
+            handleComponent={null}
+            backgroundComponent={null}
+            enableOverDrag={false}
+            enableContentPanningGesture={false}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.surface}>
+              <Stack style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+                <Inline>
+                  <Text role="heading" size="title" weight="bold" style={styles.fill}>
+                    {title}
+                  </Text>
+                  <IconButton icon="close" variant="secondary" label={i18n._('Close')} onPress={onClose} />
+                </Inline>
+                {children}
+              </Stack>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Omit<SheetProps, 'children'> {
+  detail: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+}
+
+/** Asks before something that cannot be undone. */
+export function ConfirmSheet({ detail, confirmLabel, onConfirm, ...sheet }: ConfirmProps): ReactElement {
+  return (
+    <Sheet {...sheet}>
+      <Text colour={colours.body}>{detail}</Text>
+      <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
+      <Button variant="secondary" label={i18n._('Go back')} onPress={sheet.onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  backdrop: { flex: 1, backgroundColor: colours.scrim },
+  surface: {
+    backgroundColor: colours.card,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+  },
+  content: { padding: space.gutter },
+});

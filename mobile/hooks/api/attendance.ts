@@ -1,0 +1,109 @@
+import {
+  type Attendance,
+  type AttendanceDay,
+  attendanceDays,
+  type Timeline,
+} from '@workforce/core/attendance';
+import { type ClockState, clockStateAt } from '@workforce/core/clock-state';
+import { indexById } from '@workforce/core/collections';
+import {
+  addDays,
+  type DateRange,
+  datesIn,
+  type IsoDate,
+  monthOf,
+  monthsIn,
+  widenRange,
+} from '@workforce/core/dates';
+import { emptyPlan } from '@workforce/core/plan';
+import { useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useConfig, useToday } from '@/hooks/auth/use-account';
+import { useFeatures } from '@/hooks/use-features';
+import { useNow } from '@/hooks/use-now';
+import { combineReads, type ReadStatus, useReads } from './reads';
+import { type TimelineDraft, useUnreflected } from './writes';
+
+/** A stay can reach this far into the next month. */
+const EDGE_DAYS = 2;
+
+export interface KnownTimeline {
+  timeline: Timeline;
+  /** False for a date that was never fetched, which must not look like an empty one. */
+  isKnown: (date: IsoDate) => boolean;
+  /** The ids of punches, and the dates of plans, with a change that is still queued. */
+  queued: ReadonlySet<string>;
+  read: ReadStatus;
+}
+
+/** Attendance is fetched and kept by whole months, so that any range can be put together offline. */
+export function attendancePath({ from, to }: DateRange, otherUserId?: string): string {
+  return `/attendance?from=${from}&to=${to}${otherUserId ? `&userId=${otherUserId}` : ''}`;
+}
+
+function useSameWhileEqual<Item>(items: Item[]): Item[] {
+  const [kept, setKept] = useState(items);
+  if (shallowEqual(kept, items)) return kept;
+  setKept(items);
+  return items;
+}
+
+/** The server's last word on a person, with this phone's unsent writes laid over it. */
+export function useTimeline({ from, to }: DateRange, personId?: string): KnownTimeline {
+  const config = useConfig();
+  const features = useFeatures();
+  const userId = personId ?? config.user.id;
+  const months = monthsIn(widenRange({ from, to }, EDGE_DAYS));
+  const otherUserId = userId === config.user.id ? undefined : userId;
+  const reads = useReads<Attendance>(months.map((month) => attendancePath(month, otherUserId)));
+  const replies = useSameWhileEqual(reads.map(({ data }) => data));
+  const unreflected = useUnreflected(combineReads(reads));
+
+  const known = useMemo(() => {
+    const days = replies.flatMap((reply) => reply?.days ?? []);
+    const fetched = new Set(days.map(({ date }) => date));
+    const plans = new Map(
+      datesIn(widenRange({ from, to }, EDGE_DAYS)).map((date) => [date, emptyPlan(date)]),
+    );
+    for (const { date, plan } of days) plans.set(date, plan);
+    const punches = indexById(days.flatMap((day) => day.punches));
+    const draft: TimelineDraft = { userId, config, punches, plans, queued: new Set() };
+    const writes = features.flatMap((feature) => feature.writes ?? []);
+    for (const item of unreflected) writes.find(({ op }) => op === item.op)?.amendTimeline?.(draft, item);
+    return {
+      timeline: { punches: [...draft.punches.values()], plans: [...plans.values()] },
+      isKnown: (date: IsoDate) => fetched.has(date),
+      queued: draft.queued,
+    };
+  }, [replies, unreflected, from, to, userId, config, features]);
+
+  const insideRange = reads.filter(
+    (_, index) => months[index] && months[index].to >= from && months[index].from <= to,
+  );
+  return { ...known, read: combineReads(insideRange) };
+}
+
+/** Every day of the range, totalled on the phone by the same rules as on the server. */
+export function useDays(
+  { from, to }: DateRange,
+  personId?: string,
+): KnownTimeline & { days: AttendanceDay[] } {
+  const { org } = useConfig();
+  const now = useNow();
+  const known = useTimeline({ from, to }, personId);
+  const days = useMemo(
+    () => attendanceDays({ from, to }, known.timeline, org, now),
+    [from, to, known.timeline, org, now],
+  );
+  return { ...known, days };
+}
+
+export function useClockState(): KnownTimeline & { clock: ClockState; now: number } {
+  const { org } = useConfig();
+  const now = useNow();
+  const today = useToday();
+  const known = useTimeline({ from: addDays(monthOf(today, -1).from, EDGE_DAYS), to: today });
+  const { punches, plans } = known.timeline;
+  const clock = useMemo(() => clockStateAt(now, punches, plans, org), [now, punches, plans, org]);
+  return { ...known, clock, now };
+}

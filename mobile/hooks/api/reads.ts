@@ -1,0 +1,100 @@
+import { type FetchQueryOptions, useQueries, type UseQueryResult } from '@tanstack/react-query';
+import type { Refusal } from '@workforce/core/api';
+import { MINUTE_MS } from '@workforce/core/dates';
+import { useAccount } from '@/hooks/auth/use-account';
+import { useVisible } from '@/hooks/use-visible';
+import type { Account } from '@/offline/account';
+import type { Failure } from '@/offline/http';
+import { ReadError, type Snapshot } from '@/offline/stored-reads';
+import { usePhoneState } from '@/store';
+
+export const READ_KEY = 'read';
+
+export interface ReadStatus {
+  /** `offline` and `failed` mean that there is nothing to show. With stored data it is always `ready`. */
+  state: 'loading' | 'ready' | 'offline' | 'failed';
+  /** Why the data could not be brought up to date, if it could not. */
+  problem: Failure | Refusal | null;
+  fetchedAt: number | null;
+  settledBefore: number;
+  retry: () => void;
+}
+
+export interface Read<Data> extends ReadStatus {
+  data: Data | undefined;
+}
+
+interface ReadOptions {
+  /** Only for what other people change without touching this user's pulse, such as a crew's status. */
+  pollMs?: number;
+}
+
+export function readQuery<Data>({ reads }: Account, path: string): FetchQueryOptions<Snapshot<Data>> {
+  return { queryKey: [READ_KEY, path], queryFn: () => reads.fetch<Data>(path), staleTime: 5 * MINUTE_MS };
+}
+
+function toRead<Data>(
+  fresh: UseQueryResult<Snapshot<Data>>,
+  stored: UseQueryResult<Snapshot<Data> | null> | undefined,
+  connected: boolean,
+): Read<Data> {
+  const fetchProblem = fresh.error instanceof ReadError ? fresh.error.reason : null;
+  const problem = connected ? fetchProblem : 'unreachable';
+  // What the server now refuses to show is not shown from the phone's copy either.
+  const isRefused = fetchProblem !== null && typeof fetchProblem !== 'string';
+  const snapshot = isRefused ? null : (fresh.data ?? stored?.data);
+  const emptyBecause = problem === 'unreachable' ? 'offline' : 'failed';
+  const emptyState = problem && !stored?.isPending ? emptyBecause : 'loading';
+  return {
+    data: snapshot?.data,
+    state: snapshot ? 'ready' : emptyState,
+    problem,
+    fetchedAt: snapshot?.fetchedAt ?? null,
+    settledBefore: snapshot?.settledBefore ?? 0,
+    retry: () => void fresh.refetch(),
+  };
+}
+
+/** Shows the phone's copy of each GET at once, and the server's when it comes. A hidden screen fetches nothing. */
+export function useReads<Data>(paths: readonly string[], { pollMs }: ReadOptions = {}): Read<Data>[] {
+  const account = useAccount();
+  const visible = useVisible();
+  const connected = usePhoneState(({ sync }) => sync.connected);
+  const stored = useQueries({
+    queries: paths.map((path) => ({
+      queryKey: ['stored', path],
+      queryFn: () => account.reads.load<Data>(path),
+      staleTime: Infinity,
+    })),
+  });
+  const fresh = useQueries({
+    queries: paths.map((path) => ({
+      ...readQuery<Data>(account, path),
+      enabled: visible && connected,
+      ...(pollMs && { refetchInterval: pollMs, staleTime: 0 }),
+    })),
+  });
+  return fresh.map((query, index) => toRead(query, stored[index], connected));
+}
+
+/** With a null path it reads nothing, and stays `loading`. */
+export function useRead<Data>(path: string | null, options?: ReadOptions): Read<Data> {
+  const [read] = useReads<Data>(path === null ? [] : [path], options);
+  return read ?? { ...combineReads([]), state: 'loading', data: undefined };
+}
+
+/** One status for several reads: ready only when all are, and as old as the oldest. */
+export function combineReads(reads: readonly ReadStatus[]): ReadStatus {
+  const ready = reads.filter(({ state }) => state === 'ready');
+  const least = (values: number[]): number | null => (values.length > 0 ? Math.min(...values) : null);
+  return {
+    state: reads.find(({ state }) => state !== 'ready')?.state ?? 'ready',
+    problem: reads.find(({ problem }) => problem)?.problem ?? null,
+    fetchedAt: least(ready.map(({ fetchedAt }) => fetchedAt ?? 0)),
+    settledBefore: least(ready.map(({ settledBefore }) => settledBefore)) ?? 0,
+    retry: () => reads.forEach(({ retry }) => retry()),
+  };
+}
+
+/** How many things of one kind wait for this user, as of the last pulse. */
+export const useCount = (kind: string): number => usePhoneState(({ sync }) => sync.counts[kind] ?? 0);

@@ -1,0 +1,21 @@
+const { formatter } = require('@lingui/format-po');
+
+module.exports = {
+  sourceLocale: 'en',
+  locales: ['en', 'ar'],
+  orderBy: 'messageId',
+  format: formatter({ origins: false, explicitIdAsDefault: true }),
+  catalogsMergePath: '<rootDir>/locales/compiled/{locale}',
+  catalogs: [
+    {
+      path: '<rootDir>/locales/{name}/{locale}',
+      include: ['<rootDir>/app/{name}/'],
+      exclude: ['**/*.test.*'],
+    },
+    {
+      path: '<rootDir>/locales/common/{locale}',
+      include: ['components', 'device', 'hooks', 'utils'].map((folder) => `<rootDir>/${folder}`),
+      exclude: ['**/*.test.*'],
+    },
+  ],
+};

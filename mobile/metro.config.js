@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// The preview's SQLite is WebAssembly.
+config.resolver.assetExts.push('wasm');
+// A module runs when it is first used, so the start pays only for the Dashboard.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;

@@ -1,0 +1,17 @@
+import { configureStore, type Store } from '@reduxjs/toolkit';
+import { useSelector, useStore } from 'react-redux';
+import { signInSlice, type SignInState } from './slices/sign-in';
+import { syncSlice, type SyncState } from './slices/sync';
+
+export interface PhoneState {
+  signIn: SignInState;
+  sync: SyncState;
+}
+
+export type PhoneStore = Store<PhoneState>;
+
+export const createPhoneStore = (): PhoneStore =>
+  configureStore({ reducer: { signIn: signInSlice.reducer, sync: syncSlice.reducer } });
+
+export const usePhoneState = useSelector.withTypes<PhoneState>();
+export const usePhoneStore = useStore.withTypes<PhoneStore>();

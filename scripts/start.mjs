@@ -1,0 +1,19 @@
+import { readdirSync } from 'node:fs';
+import { installIfNeeded, modifiedAt, ROOT, step } from './steps.mjs';
+
+const SOURCES = ['core', 'server', 'mobile', 'portal'];
+const GENERATED = /node_modules|\.expo|\.tsbuildinfo$/;
+
+function newestSource() {
+  const files = SOURCES.flatMap((folder) =>
+    readdirSync(`${ROOT}/${folder}`, { recursive: true }).map((file) => `${folder}/${file}`),
+  );
+  return Math.max(...files.filter((file) => !GENERATED.test(file)).map(modifiedAt));
+}
+
+installIfNeeded();
+const builtAt = Math.min(...['dist/workforce.js', 'dist/preview/index.html'].map(modifiedAt));
+if (builtAt < newestSource()) step('Building', 'node scripts/build.mjs');
+
+process.argv.splice(2, 0, 'demo');
+await import('../dist/workforce.js');
