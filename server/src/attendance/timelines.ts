@@ -1,11 +1,10 @@
 import { type AttendanceDay, attendanceDays, type Timeline } from '@workforce/core/attendance';
-import { type ClockState, clockStateAt } from '@workforce/core/clock-state';
 import { groupInto, inChunks } from '@workforce/core/collections';
 import { addDays, type DateRange, rangeHolds, widenRange } from '@workforce/core/dates';
 import { LIMITS } from '@workforce/core/limits';
 import { type DayPlan, plansIn } from '@workforce/core/plan';
 import { CONTEXT_DAYS } from '@workforce/core/stays';
-import { dateInZone, momentInZone } from '@workforce/core/zone';
+import { momentInZone } from '@workforce/core/zone';
 import type { Context } from '../http/api';
 import { loadPunches } from '../punches/queries';
 import { loadEntries } from '../schedule/entries';
@@ -60,11 +59,4 @@ export async function loadDays(
   range: DateRange,
 ): Promise<AttendanceDay[]> {
   return attendanceDays(range, await loadTimeline(context, userId, range), context.setup.org, context.now);
-}
-
-export async function loadClockState(source: Source, userId: string, ms: number): Promise<ClockState> {
-  const { org } = source.setup;
-  const date = dateInZone(ms, org.timezone);
-  const { punches, plans } = await loadTimeline(source, userId, { from: date, to: date });
-  return clockStateAt(ms, punches, plans, org);
 }

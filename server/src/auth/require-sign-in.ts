@@ -1,4 +1,5 @@
 import { toInstant } from '@workforce/core/dates';
+import { compiledOnce } from '../database/compiled';
 import type { Api } from '../http/api';
 import { forbidden, Refused } from '../http/refusal';
 import { setupCache } from '../organisation/setup';
@@ -6,6 +7,16 @@ import { toUser, USER_COLUMNS } from '../people/queries';
 import { hashOf } from './tokens';
 
 export const notSignedIn = (): Refused => new Refused(401, 'not_signed_in', 'Sign in to continue.');
+
+const holderOf = compiledOnce((db, { accessHash, now }: Record<'accessHash' | 'now', string>) =>
+  db
+    .selectFrom('tokens')
+    .innerJoin('users', 'users.id', 'tokens.userId')
+    .innerJoin('org', 'org.id', 'users.orgId')
+    .select([...USER_COLUMNS, 'signInId', 'users.revision as userRevision', 'org.revision as orgRevision'])
+    .where('accessHash', '=', accessHash)
+    .where('accessExpiresAt', '>', now),
+);
 
 /** Tokens are looked up on every request, so disabling an account takes effect at once, on every server. */
 export function requireSignIn({ app, database, clock }: Api): void {
@@ -17,14 +28,7 @@ export function requireSignIn({ app, database, clock }: Api): void {
     if (config.public) return;
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw notSignedIn();
-    const row = await database.reader
-      .selectFrom('tokens')
-      .innerJoin('users', 'users.id', 'tokens.userId')
-      .innerJoin('org', 'org.id', 'users.orgId')
-      .select([...USER_COLUMNS, 'signInId', 'users.revision as userRevision', 'org.revision as orgRevision'])
-      .where('accessHash', '=', hashOf(token))
-      .where('accessExpiresAt', '>', toInstant(clock()))
-      .executeTakeFirst();
+    const [row] = await holderOf(database.reader, { accessHash: hashOf(token), now: toInstant(clock()) });
     if (!row?.active) throw notSignedIn();
 
     const { signInId, userRevision, orgRevision, ...user } = row;

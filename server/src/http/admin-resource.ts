@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Db, Tables } from '../database/tables';
 import type { Api, Context } from './api';
 import { idParams, parseOrRefuse } from './fields';
-import { againstRules, notFound } from './refusal';
+import { againstRules, notFound, type Refused } from './refusal';
 
 /** A column that can refer to a record, and what to call its rows in a refusal. */
 type Use = {
@@ -28,15 +28,17 @@ interface AdminResource<Schema extends z.ZodObject, Item> {
   remove: (context: Context, record: Item) => Promise<unknown>;
 }
 
+/** SQLite's and PostgreSQL's. */
+const FOREIGN_KEY_CODES = ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'];
+
+const inUse = (noun: string, usedBy: string, field?: string): Refused =>
+  againstRules('in_use', `This ${noun} cannot be deleted, because ${usedBy} refer to it.`, { field });
+
 async function refuseIfUsed(db: Db, noun: string, id: string, uses: readonly Use[]): Promise<void> {
   for (const [table, column, called] of uses) {
     const { rows } =
       await sql`select 1 from ${sql.table(table)} where ${sql.ref(column)} = ${id} limit 1`.execute(db);
-    if (rows.length > 0) {
-      throw againstRules('in_use', `This ${noun} cannot be deleted, because ${called} refer to it.`, {
-        field: table,
-      });
-    }
+    if (rows.length > 0) throw inUse(noun, called, table);
   }
 }
 
@@ -74,7 +76,9 @@ export function adminResource<Schema extends z.ZodObject, Item extends object>(
       const { db, params } = context;
       const record = await stored(db, params.id);
       await refuseIfUsed(db, noun, params.id, usedBy);
-      await remove(context, record);
+      await remove(context, record).catch((error: NodeJS.ErrnoException) => {
+        throw FOREIGN_KEY_CODES.includes(error.code ?? '') ? inUse(noun, 'other records') : error;
+      });
       return { id: params.id };
     },
   );

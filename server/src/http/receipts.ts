@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 import type { Receipted, WriteBody } from '@workforce/core/api';
 import { compareText } from '@workforce/core/collections';
+import { compiledOnce } from '../database/compiled';
 import type { Database } from '../database/database';
 import { isDuplicateKey } from '../database/engines';
-import { type Db, type Migrations, refersTo, required } from '../database/tables';
+import { type Db, type Migrations, refersTo, required, type Tables } from '../database/tables';
 import { againstRules, Refused } from './refusal';
 
 export const receiptMigrations: Migrations = {
@@ -34,6 +35,18 @@ interface Attempt {
   body: WriteBody;
 }
 
+const findReceipt = compiledOnce((db, { userId, id }: Record<'userId' | 'id', string>) =>
+  db
+    .selectFrom('receipts')
+    .select(['fingerprint', 'status', 'reply'])
+    .where('userId', '=', userId)
+    .where('id', '=', id),
+);
+
+const insertReceipt = compiledOnce((db, { userId, id, fingerprint, status, reply }: Tables['receipts']) =>
+  db.insertInto('receipts').values({ userId, id, fingerprint, status, reply }),
+);
+
 const idConflict = (): Refused => againstRules('id_conflict', 'This id was already used for something else.');
 
 function inKeyOrder(_key: string, value: unknown): unknown {
@@ -59,19 +72,11 @@ export async function writeOnce(
 
   const firstAnswerOr = (answerWith: (db: Db) => Promise<Answer>): Promise<Answer> =>
     database.write(async (db) => {
-      const receipt = await db
-        .selectFrom('receipts')
-        .select(['fingerprint', 'status', 'reply'])
-        .where('userId', '=', userId)
-        .where('id', '=', id)
-        .executeTakeFirst();
+      const [receipt] = await findReceipt(db, { userId, id });
       if (receipt && receipt.fingerprint !== fingerprint) throw idConflict();
       if (receipt) return receipt;
       const answer = await answerWith(db);
-      await db
-        .insertInto('receipts')
-        .values({ userId, id, fingerprint, ...answer })
-        .execute();
+      await insertReceipt(db, { userId, id, fingerprint, ...answer });
       return answer;
     });
 

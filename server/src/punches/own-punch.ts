@@ -2,7 +2,7 @@ import { meaningOfIn } from '@workforce/core/clock-state';
 import { toInstant } from '@workforce/core/dates';
 import { isLive, newPunch, type Punch, PUNCH_KINDS } from '@workforce/core/punch';
 import { z } from 'zod';
-import { loadClockState } from '../attendance/timelines';
+import { loadClockState } from '../attendance/clock-state';
 import type { Context } from '../http/api';
 import { capture, uuid } from '../http/fields';
 import { againstRules } from '../http/refusal';

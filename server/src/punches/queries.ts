@@ -1,7 +1,7 @@
-import { inChunks } from '@workforce/core/collections';
 import { toInstant } from '@workforce/core/dates';
-import type { Punch, PunchFlag } from '@workforce/core/punch';
-import { type Db, ROWS_PER_INSERT, toBit } from '../database/tables';
+import { newPunch, type Punch, type PunchFlag } from '@workforce/core/punch';
+import { compiledOnce } from '../database/compiled';
+import { type Db, toBit } from '../database/tables';
 import { touchUsers } from '../people/queries';
 import type { PunchRow } from './tables';
 
@@ -13,10 +13,18 @@ export function toPunchRow(punch: Punch): PunchRow {
   return { ...punch, flags: punch.flags.join(','), voided: toBit(punch.voided) };
 }
 
+const COLUMNS = Object.keys(
+  newPunch({ id: '', userId: '', kind: 'in', at: '', source: 'self' }),
+) as (keyof PunchRow)[];
+
+const insertOne = compiledOnce((db, row: PunchRow) =>
+  db
+    .insertInto('punches')
+    .values(Object.fromEntries(COLUMNS.map((column) => [column, row[column]])) as unknown as PunchRow),
+);
+
 export async function insertPunches(db: Db, punches: readonly Punch[]): Promise<void> {
-  for (const chunk of inChunks(punches, ROWS_PER_INSERT)) {
-    await db.insertInto('punches').values(chunk.map(toPunchRow)).execute();
-  }
+  for (const punch of punches) await insertOne(db, toPunchRow(punch));
   await touchUsers(
     db,
     punches.map(({ userId }) => userId),
