@@ -62,6 +62,7 @@ export default defineConfig(
   },
   // Playwright reads a fixture's needs from its parameter's pattern, even an empty one.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
+  { files: TESTS, rules: { '@typescript-eslint/no-dynamic-delete': 'off' } },
   ...['core', ...WORKSPACES].map(keepsToItself),
   {
     files: ['{core,mobile}/**/*.{ts,tsx}'],

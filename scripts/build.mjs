@@ -6,7 +6,12 @@ import { ROOT, step } from './steps.mjs';
 const parts = {
   preview() {
     step('Compiling the translations', 'npm run --silent locales', 'mobile');
-    step('Building the browser preview', 'expo export --platform web --output-dir ../dist/preview', 'mobile');
+    step(
+      'Building the browser preview',
+      'expo export --platform web --output-dir ../dist/preview',
+      'mobile',
+      { PREVIEW_BASE_URL: '/app' },
+    );
   },
   async server() {
     console.log('\n▸ Building the server');

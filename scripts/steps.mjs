@@ -13,11 +13,11 @@ const environment = {
 };
 
 /** Runs a command with its output shown, and ends this process if it fails. */
-export function step(title, command, folder = '.') {
+export function step(title, command, folder = '.', extraEnvironment = {}) {
   console.log(`\n▸ ${title}`);
   const { status } = spawnSync(command, {
     cwd: resolve(ROOT, folder),
-    env: environment,
+    env: { ...environment, ...extraEnvironment },
     shell: true,
     stdio: 'inherit',
   });

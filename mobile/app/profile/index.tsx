@@ -96,7 +96,7 @@ export function ProfileScreen(): ReactElement {
               aria-label={lockLabel}
               value={lockOnOpening}
               onValueChange={toggleLock.run}
-              trackColor={{ true: colours.action }}
+              trackColor={{ true: colours.action, false: colours.muted }}
             />
           }
         />

@@ -28,7 +28,7 @@ export interface ScreenProps {
 export function ScreenTop({ title, back, action, top }: ScreenProps): ReactElement {
   const navigator = useNavigator();
   return (
-    <View style={styles.navy}>
+    <View style={[styles.navy, styles.overlapped]}>
       <Stack style={styles.top}>
         <Inline gap="md" style={styles.titleRow}>
           {back && <IconButton icon="arrow-back" label={i18n._('Back')} onPress={navigator.goBack} />}
@@ -97,11 +97,11 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colours.page },
   fill: { flex: 1 },
   navy: { backgroundColor: colours.navy },
+  overlapped: { marginBottom: space.gutter - radii.sheet },
   top: { padding: space.gutter, paddingBottom: space.md },
   titleRow: { minHeight: TOUCH_SIZE },
   sheetEdge: {
     height: radii.sheet,
-    marginBottom: space.gutter - radii.sheet,
     borderTopStartRadius: radii.sheet,
     borderTopEndRadius: radii.sheet,
     backgroundColor: colours.page,

@@ -4,7 +4,6 @@ import { addDays, type DateRange, type IsoDate, lengthInDays, monthOf, weekOf } 
 import { LIMITS } from '@workforce/core/limits';
 import type { Person } from '@workforce/core/organisation';
 import { type ReactElement, useState } from 'react';
-import { NO_FIGURE } from '@/components/attendance/day-card';
 import { dayLook, flagTag } from '@/components/attendance/looks';
 import { MomentPicker } from '@/components/form/moment-field';
 import { UnderlineFilter } from '@/components/ui/choices';
@@ -93,11 +92,7 @@ function DayRow({ day, person }: { day: AttendanceDay; person?: Person }): React
   return (
     <CardRow
       title={formatDate(date)}
-      detail={
-        firstIn
-          ? `${formatTime(firstIn, timezone)} – ${lastOut ? formatTime(lastOut, timezone) : NO_FIGURE}`
-          : undefined
-      }
+      detail={[firstIn, lastOut].flatMap((at) => (at ? formatTime(at, timezone) : [])).join(' – ')}
       pill={dayLook(day)}
       tags={day.flags.map(flagTag)}
       onPress={() => navigator.navigate('day', { date, person })}
