@@ -22,7 +22,7 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
-    setupFiles: ['<rootDir>/testing/native-mocks.js'],
+    setupFiles: ['<rootDir>/testing/native-mocks.js', '<rootDir>/testing/date-picker-mock.js'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^axios$': require.resolve('axios') },
     transformIgnorePatterns: [`node_modules/(?!${NEEDS_BABEL.join('|')})`],
   })),
