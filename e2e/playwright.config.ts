@@ -1,13 +1,5 @@
-import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
-
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  (execSync('command -v chromium chromium-browser google-chrome || true', {
-    encoding: 'utf8',
-    shell: 'bash',
-  }).split('\n')[0] ||
-    undefined);
+import { executablePath } from '../bench/support/chromium';
 
 export default defineConfig({
   outputDir: 'output/results',
