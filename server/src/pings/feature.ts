@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { migrations } from './tables';
 
-export const pingsFeature: Feature = {};
+export const pingsFeature: Feature = { migrations };
