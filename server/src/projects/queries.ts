@@ -1,0 +1,76 @@
+import { groupInto, inChunks } from '@workforce/core/collections';
+import type { Instant } from '@workforce/core/dates';
+import { leadsPeople, type User } from '@workforce/core/organisation';
+import type { ProjectList, StaffedProject } from '@workforce/core/projects';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { type Db, ROWS_PER_INSERT, type Tables, toBit } from '../database/tables';
+import { upsert } from '../database/upsert';
+
+/** True of an active project that names the person, or names nobody. */
+export function isOpenTo(eb: ExpressionBuilder<Tables, 'projects'>, userId: string): Expression<SqlBool> {
+  const members = eb
+    .selectFrom('projectMembers')
+    .select('userId')
+    .whereRef('projectMembers.projectId', '=', 'projects.id');
+  return eb.and([
+    eb('active', '=', 1),
+    eb.or([eb.exists(members.where('userId', '=', userId)), eb.not(eb.exists(members))]),
+  ]);
+}
+
+async function loadSiteIds(db: Db): Promise<(projectId: string) => string[]> {
+  const links = await db.selectFrom('projectSites').selectAll().orderBy('siteId').execute();
+  const byProject = groupInto(links, ({ projectId }) => projectId);
+  return (projectId) => (byProject.get(projectId) ?? []).map(({ siteId }) => siteId);
+}
+
+export async function listProjects(db: Db, id?: string): Promise<StaffedProject[]> {
+  const projects = db.selectFrom('projects').select(['id', 'name', 'active']).orderBy('name');
+  const members = db.selectFrom('projectMembers').selectAll().orderBy('userId');
+  const rows = await (id ? projects.where('id', '=', id) : projects).execute();
+  const memberRows = await (id ? members.where('projectId', '=', id) : members).execute();
+  const membersOf = groupInto(memberRows, ({ projectId }) => projectId);
+  const siteIdsOf = await loadSiteIds(db);
+  return rows.map((row) => ({
+    ...row,
+    active: row.active === 1,
+    siteIds: siteIdsOf(row.id),
+    userIds: (membersOf.get(row.id) ?? []).map(({ userId }) => userId),
+  }));
+}
+
+export async function projectsFor(db: Db, user: User): Promise<ProjectList> {
+  const all = db.selectFrom('projects').select(['id', 'name']).orderBy('name');
+  const open = await all.where((eb) => isOpenTo(eb, user.id)).execute();
+  const closed = all.where((eb) => eb.not(isOpenTo(eb, user.id)));
+  const punchedOn = db.selectFrom('punches').select('projectId').where('userId', '=', user.id);
+  const seesOthersPunches = leadsPeople(user) || user.isAdmin;
+  const siteIdsOf = await loadSiteIds(db);
+  return {
+    projects: open.map((project) => ({ ...project, active: true, siteIds: siteIdsOf(project.id) })),
+    others: await (seesOthersPunches ? closed : closed.where('id', 'in', punchedOn)).execute(),
+  };
+}
+
+export async function clearLinks(db: Db, projectId: string): Promise<void> {
+  await db.deleteFrom('projectSites').where('projectId', '=', projectId).execute();
+  await db.deleteFrom('projectMembers').where('projectId', '=', projectId).execute();
+}
+
+export async function saveProject(db: Db, project: StaffedProject, changedAt: Instant): Promise<void> {
+  const { id: projectId, name, active, siteIds, userIds } = project;
+  await upsert(db, 'projects', { id: projectId, name, active: toBit(active), changedAt });
+  await clearLinks(db, projectId);
+  for (const ids of inChunks(siteIds, ROWS_PER_INSERT)) {
+    await db
+      .insertInto('projectSites')
+      .values(ids.map((siteId) => ({ projectId, siteId })))
+      .execute();
+  }
+  for (const ids of inChunks(userIds, ROWS_PER_INSERT)) {
+    await db
+      .insertInto('projectMembers')
+      .values(ids.map((userId) => ({ projectId, userId })))
+      .execute();
+  }
+}
