@@ -10,6 +10,14 @@ export function resetDevice(fields) {
     keychain: new Map(),
     locationOn: true,
     locationPermission: { granted: true },
+    cameraAllowed: true,
+    /** What the camera gives next: `{ base64, width, height }`, or null to cancel. */
+    shot: null,
+    /** The shot that Android kept after ending the app. */
+    leftoverShot: null,
+    cameraOpenings: [],
+    /** The temporary files that exist, by their uri. */
+    files: new Map(),
     screenLock: true,
     unlocks: true,
     reloads: 0,

@@ -32,6 +32,10 @@ jest.mock('expo-updates', () => ({ reloadAsync: async () => mockDevice.reloads++
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   reloadAppAsync: async () => mockDevice.reloads++,
+  requireOptionalNativeModule: (name) =>
+    name === 'ExponentFileSystem'
+      ? { deleteAsync: async (uri) => void mockDevice.files.delete(uri) }
+      : jest.requireActual('expo').requireOptionalNativeModule(name),
 }));
 jest.mock('@/device/ids', () => ({ newId: require('node:crypto').randomUUID }));
 
@@ -56,6 +60,47 @@ jest.mock('expo-location', () => ({
   async getCurrentPositionAsync() {
     const { lat, lng, accuracy = 8, ageMs = 0, mocked } = mockDevice.position;
     return { coords: { latitude: lat, longitude: lng, accuracy }, timestamp: Date.now() - ageMs, mocked };
+  },
+}));
+
+function mockSaveFile(picture) {
+  const uri = `file:///cache/${require('node:crypto').randomUUID()}.jpg`;
+  mockDevice.files.set(uri, picture);
+  return { ...picture, uri };
+}
+
+jest.mock('expo-image-picker', () => {
+  const resultOf = (shot) => ({ canceled: !shot, assets: shot && [mockSaveFile(shot)] });
+  return {
+    CameraType: { front: 'front', back: 'back' },
+    requestCameraPermissionsAsync: async () => ({ granted: mockDevice.cameraAllowed }),
+    async launchCameraAsync(options) {
+      mockDevice.cameraOpenings.push(options);
+      return resultOf(await mockDevice.shot);
+    },
+    async getPendingResultAsync() {
+      const shot = mockDevice.leftoverShot;
+      mockDevice.leftoverShot = null;
+      return shot && resultOf(shot);
+    },
+  };
+});
+
+// Keeps track of sizes and files only. The browser tests run the real redrawing.
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate(source) {
+      let picture = mockDevice.files.get(source) ?? source;
+      return {
+        release() {},
+        resize({ width, height }) {
+          const scale = width ? width / picture.width : height / picture.height;
+          picture = { ...picture, width: picture.width * scale, height: picture.height * scale };
+        },
+        renderAsync: async () => ({ ...picture, release() {}, saveAsync: async () => mockSaveFile(picture) }),
+      };
+    },
   },
 }));
 
