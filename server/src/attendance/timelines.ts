@@ -2,10 +2,11 @@ import { type AttendanceDay, attendanceDays, type Timeline } from '@workforce/co
 import { groupInto, inChunks } from '@workforce/core/collections';
 import { addDays, type DateRange, rangeHolds, widenRange } from '@workforce/core/dates';
 import { LIMITS } from '@workforce/core/limits';
-import { type DayPlan, plansIn } from '@workforce/core/plan';
+import { type DayPlan, isWorkingDay, plansIn } from '@workforce/core/plan';
 import { CONTEXT_DAYS } from '@workforce/core/stays';
 import { momentInZone } from '@workforce/core/zone';
 import type { Context } from '../http/api';
+import { loadLeaveDays } from '../leave/queries';
 import { loadPunches } from '../punches/queries';
 import { loadEntries } from '../schedule/entries';
 
@@ -20,11 +21,17 @@ export async function loadPlans(
   range: DateRange,
 ): Promise<Map<string, DayPlan[]>> {
   const holidays = source.setup.holidays.filter(({ date }) => rangeHolds(range, date));
+  // Judged by today's roster, so a shift assigned inside approved leave never counts as an absence.
+  const withoutLeaveOnOffDay = (plan: DayPlan): DayPlan =>
+    plan.leave && !isWorkingDay(plan, source.setup.org) ? { ...plan, leave: null } : plan;
   const plans = new Map<string, DayPlan[]>();
   for (const ids of inChunks(userIds, LIMITS.peoplePerCall)) {
     const entries = groupInto(await loadEntries(source, ids, range), ownerOf);
-    for (const id of ids)
-      plans.set(id, plansIn(range, { entries: entries.get(id) ?? [], holidays, leave: [] }));
+    const leave = groupInto(await loadLeaveDays(source.db, ids, range), ownerOf);
+    for (const id of ids) {
+      const facts = { entries: entries.get(id) ?? [], holidays, leave: leave.get(id) ?? [] };
+      plans.set(id, plansIn(range, facts).map(withoutLeaveOnOffDay));
+    }
   }
   return plans;
 }

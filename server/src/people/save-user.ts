@@ -2,6 +2,7 @@ import { signInName } from '@workforce/core/digits';
 import { LIMITS } from '@workforce/core/limits';
 import { LANGUAGES, ROLES, type User } from '@workforce/core/organisation';
 import { z } from 'zod';
+import { moveWaitingSteps } from '../approvals/routing';
 import { endSignIns } from '../auth/tokens';
 import type { Db } from '../database/tables';
 import { name, password, text, uuid } from '../http/fields';
@@ -101,4 +102,5 @@ export async function saveUser(
     .where('id', '=', id)
     .execute();
   if (passwordHash || !user.active) await endSignIns(db, id);
+  await moveWaitingSteps(db, before, user);
 }
