@@ -65,7 +65,12 @@ export function postgresEngine(url: string): Engine {
   };
 }
 
-export function isDuplicateKey(error: unknown): boolean {
-  const code = error instanceof Error && 'code' in error ? error.code : null;
-  return code === 'SQLITE_CONSTRAINT_PRIMARYKEY' || code === 'SQLITE_CONSTRAINT_UNIQUE' || code === '23505';
-}
+const hasCode =
+  (...codes: string[]) =>
+  (error: unknown): boolean =>
+    error instanceof Error && 'code' in error && codes.includes(String(error.code));
+
+export const isDuplicateKey = hasCode('SQLITE_CONSTRAINT_PRIMARYKEY', 'SQLITE_CONSTRAINT_UNIQUE', '23505');
+
+/** SQLite's codes, PostgreSQL's and the file system's. */
+export const isDiskFull = hasCode('SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '53100', 'ENOSPC', 'EDQUOT');
