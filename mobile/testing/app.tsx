@@ -13,6 +13,9 @@ export { device };
 
 let running;
 
+// The app renders on its own, as its database and the server answer, so updates outside `act` are expected.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
 afterEach(async () => {
   // With no way through, nothing of this test can reach the next one's server.
   if (running) device.network.fault = () => new Promise(() => undefined);

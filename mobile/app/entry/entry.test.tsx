@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
-import { I18nManager } from 'react-native';
+import { I18nManager, Platform } from 'react-native';
 import {
   device,
   enterCredentials,
@@ -96,7 +96,11 @@ test('with the lock on, the app opens only after the unlock', async () => {
   await signedIn();
   await openTab('Profile');
   fireEvent(await screen.findByLabelText('Lock the app'), 'valueChange', true);
-  await waitFor(() => expect(screen.getByLabelText('Lock the app')).toBeChecked());
+  await waitFor(() =>
+    expect(screen.getByLabelText('Lock the app').props).toMatchObject(
+      Platform.OS === 'ios' ? { value: true } : { on: true },
+    ),
+  );
   device.unlocks = false;
   restartApp();
   await screen.findByText('The phone was not unlocked. Try again.');

@@ -104,8 +104,12 @@ export class Api {
     request: FastifyRequest,
     db: Db,
   ): Context & { params: Params; query: Query; body: Body } {
+    const { actor, signInId, setup, revision } = request.caller;
     return {
-      ...request.caller,
+      actor,
+      signInId,
+      setup,
+      revision,
       db,
       now: this.clock(),
       params: request.params as Params,
