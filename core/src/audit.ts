@@ -1,4 +1,5 @@
 import type { Instant, IsoDate } from './dates';
+import type { Person } from './organisation';
 import type { Punch } from './punch';
 
 /** `delete` is a void: the punch stops counting, and stays. */
@@ -40,4 +41,16 @@ export interface AuditPage {
   entries: AuditEntry[];
   /** Pass it as `before` for the next page. Null on the last. */
   next: number | null;
+}
+
+/** The reply of `GET /audit/unseen`: changes that others made to the caller's hours, newest first. */
+export interface UnseenChanges {
+  count: number;
+  entries: AuditEntry[];
+}
+
+/** The reply of `GET /audit/people`: whom the caller can filter the trail by. */
+export interface AuditPeople {
+  people: Person[];
+  actors: Person[];
 }

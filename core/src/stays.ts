@@ -77,7 +77,7 @@ export function workDateAt(ms: number, windows: Map<IsoDate, ShiftWindow>, zone:
   return nearest.date;
 }
 
-function openStay(stint: Stint, windows: Map<IsoDate, ShiftWindow>, rules: StayRules): Stay {
+export function openStay(stint: Stint, windows: Map<IsoDate, ShiftWindow>, rules: StayRules): Stay {
   const date = workDateAt(stint.start, windows, rules.timezone);
   const window = windows.get(date);
   const longest = Math.max(

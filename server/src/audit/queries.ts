@@ -1,7 +1,9 @@
 import type { AuditEntry, AuditFilter, AuditPage } from '@workforce/core/audit';
 import { addDays, toInstant } from '@workforce/core/dates';
+import type { Person } from '@workforce/core/organisation';
 import type { Punch } from '@workforce/core/punch';
 import { momentInZone } from '@workforce/core/zone';
+import type { Db } from '../database/tables';
 import type { Context } from '../http/api';
 import type { AuditRow } from './tables';
 
@@ -57,4 +59,20 @@ export async function loadAuditPage(
     .execute();
   const entries = rows.slice(0, limit).map(toAuditEntry);
   return { entries, next: rows.length > limit ? (entries[limit - 1]?.seq ?? null) : null };
+}
+
+/** Everyone who has made an entry about these people, or about anyone. */
+export function loadActors(db: Db, among?: readonly string[]): Promise<Person[]> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'name'])
+    .where((eb) => {
+      const theirs = eb.selectFrom('auditEntries').select('seq').whereRef('actorId', '=', 'users.id');
+      // The first test is cheap, and spares the second for all but the few who ever acted.
+      return among
+        ? eb.exists(theirs).and(eb.exists(theirs.where('userId', 'in', among)))
+        : eb.exists(theirs);
+    })
+    .orderBy('name')
+    .execute();
 }

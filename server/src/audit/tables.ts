@@ -73,6 +73,12 @@ export const migrations: Migrations = {
       for (const [name, columns] of Object.entries(INDEXES)) {
         await db.schema.createIndex(name).on('auditEntries').columns(columns).execute();
       }
+      await db.schema
+        .createIndex('audit_with_reason')
+        .on('auditEntries')
+        .columns(['userId', 'seq'])
+        .where(sql.ref('reason'), 'is not', null)
+        .execute();
       await guardEntries(db);
       await db.schema
         .createTable('auditSeen')
