@@ -1,11 +1,28 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
+import { postgresPrograms } from './server/src/testing/postgres-programs';
 
-export default defineConfig({
-  resolve: { alias: { '@/': fileURLToPath(new URL('mobile/', import.meta.url)) } },
+const resolve = { alias: { '@/': fileURLToPath(new URL('mobile/', import.meta.url)) } };
+const timeouts = { testTimeout: 60_000, hookTimeout: 60_000 };
+
+// One engine alone: `vitest run --project sqlite`, or `--project postgres`.
+const sqlite = {
+  resolve,
+  // Screen tests end in .tsx, and run under Jest's iOS and Android presets.
+  test: { ...timeouts, name: 'sqlite', include: ['{core,server,mobile,portal}/**/*.test.ts'] },
+};
+const postgres = {
+  resolve,
   test: {
-    // Screen tests end in .tsx, and run under Jest's iOS and Android presets.
-    include: ['{core,server,mobile,portal}/**/*.test.ts'],
-    testTimeout: 60_000,
+    ...timeouts,
+    name: 'postgres',
+    include: ['server/**/*.test.ts'],
+    globalSetup: 'server/src/testing/postgres-cluster.ts',
   },
-});
+};
+
+const hasPostgres = postgresPrograms() !== null;
+if (!hasPostgres && process.env.CI) throw new Error('CI must test on PostgreSQL, which is not installed.');
+if (!hasPostgres) console.warn('PostgreSQL is not installed, so the server is tested on SQLite alone.');
+
+export default defineConfig({ test: { projects: hasPostgres ? [sqlite, postgres] : [sqlite] } });

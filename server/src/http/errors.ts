@@ -34,7 +34,7 @@ export function answerTo(error: Failure, request: FastifyRequest): Answer {
   if (status < 500) return new Refused(status, CODES_BY_STATUS[status] ?? 'invalid_request', error.message);
   const answer = isDiskFull(error) ? DISK_FULL : SERVER_ERROR;
   // Only the stack and the route's pattern: an error's other fields and the URL can hold personal data.
-  request.log.error({ route: request.routeOptions.url, stack: error.stack }, answer.body.error.message);
+  request.log.error({ route: request.routeOptions.url, stack: error.stack }, 'A request failed');
   return answer;
 }
 
