@@ -6,7 +6,8 @@ export type PunchKind = (typeof PUNCH_KINDS)[number];
 
 export type PunchSource = 'self' | 'supervisor' | 'bulk' | 'manual';
 
-export type PunchFlag = 'outside_site' | 'clock_skew' | 'mock_location' | 'selfie_missing' | 'selfie_reused';
+export type PunchFlag =
+  'outside_site' | 'clock_skew' | 'mock_location' | 'selfie_missing' | 'selfie_reused' | 'selfie_disputed';
 
 export interface Punch {
   id: string;

@@ -70,6 +70,7 @@ const WARNINGS: Record<DayFlag | PunchMark, () => string> = {
   mock_location: () => i18n._('Simulated location'),
   selfie_missing: () => i18n._('No selfie'),
   selfie_reused: () => i18n._('Selfie used before'),
+  selfie_disputed: () => i18n._('Selfie disputed'),
   forgotten_out: () => i18n._('No clock-out'),
   manual: () => i18n._('Manual'),
   changed_after_correction: () => i18n._('Punch arrived after a correction'),

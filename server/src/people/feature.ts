@@ -31,6 +31,7 @@ export const peopleFeature: Feature = {
         ['punches', 'userId', 'punches'],
         ['scheduleEntries', 'userId', 'scheduled days'],
         ['receipts', 'userId', 'records that they sent'],
+        ['auditEntries', 'actorId', 'audit entries'],
       ],
       async remove({ db }, user) {
         if (user.isAdmin) await checkAnotherAdminRemains(db, user.id);
