@@ -1,4 +1,4 @@
-import type { ClockTime } from '@workforce/core/dates';
+import type { ClockTime, Instant } from '@workforce/core/dates';
 import type { ScheduleEntry } from '@workforce/core/plan';
 import { mayReferTo, type Migrations, refersTo, required } from '../database/tables';
 
@@ -9,9 +9,17 @@ export interface EntryRow extends Omit<ScheduleEntry, 'isOff' | 'shift'> {
   breakMin: number | null;
 }
 
+/** An entry that was replaced or cleared. It holds the shift's name, since the shift may be deleted later. */
+interface ReplacedRow extends EntryRow {
+  shiftName: string | null;
+  replacedBy: string;
+  replacedAt: Instant;
+}
+
 declare module '../database/tables' {
   interface Tables {
     scheduleEntries: EntryRow;
+    replacedEntries: ReplacedRow;
   }
 }
 
@@ -30,6 +38,26 @@ export const migrations: Migrations = {
         .addColumn('assignedBy', 'text', refersTo('users'))
         .addColumn('assignedAt', 'text', required)
         .addPrimaryKeyConstraint('schedule_entries_key', ['userId', 'date'])
+        .execute();
+    },
+  },
+  '0300-replaced-entries': {
+    async up(db) {
+      await db.schema
+        .createTable('replacedEntries')
+        .addColumn('id', 'text', required)
+        .addColumn('userId', 'text', refersTo('users'))
+        .addColumn('date', 'text', required)
+        .addColumn('shiftId', 'text')
+        .addColumn('shiftName', 'text')
+        .addColumn('start', 'text')
+        .addColumn('end', 'text')
+        .addColumn('breakMin', 'integer')
+        .addColumn('assignedBy', 'text', refersTo('users'))
+        .addColumn('assignedAt', 'text', required)
+        .addColumn('replacedBy', 'text', refersTo('users'))
+        .addColumn('replacedAt', 'text', required)
+        .addPrimaryKeyConstraint('replaced_entries_key', ['userId', 'date', 'id'])
         .execute();
     },
   },
