@@ -7,6 +7,8 @@ import type { Context } from '../http/api';
 import { capture, uuid } from '../http/fields';
 import { againstRules } from '../http/refusal';
 import { checkProjectPunch } from '../projects/check-punch';
+import { flagSwitchAfter, judgeSelfie, type SelfieFinding } from '../selfies/punch-rules';
+import { addToReview } from '../selfies/store';
 import { judgeCapture } from './capture-rules';
 import { insertPunches } from './queries';
 
@@ -21,6 +23,14 @@ export const ownPunchSchema = z.object({
 
 export type OwnPunch = z.output<typeof ownPunchSchema>;
 
+async function judgeClockIn(context: Context, body: OwnPunch): Promise<SelfieFinding | null> {
+  const clock = await loadClockState(context, context.actor.id, Date.parse(body.at));
+  const meaning = meaningOfIn(clock, body.projectId);
+  // A delayed one is kept: the `out` before it may still be on another phone.
+  if (meaning === 'repeat' && isLive(body)) throw againstRules('already_in', 'Already clocked in');
+  return judgeSelfie(context, body, meaning === 'switch');
+}
+
 export async function takeOwnPunch(context: Context, body: OwnPunch): Promise<Punch> {
   const { db, actor, now } = context;
   await checkProjectPunch(context, body);
@@ -34,11 +44,11 @@ export async function takeOwnPunch(context: Context, body: OwnPunch): Promise<Pu
     receivedAt: toInstant(now),
     ...judgeCapture(context, body),
   });
-  if (body.kind === 'in') {
-    const meaning = meaningOfIn(await loadClockState(context, actor.id, Date.parse(body.at)), body.projectId);
-    // A delayed one is kept: the `out` before it may still be on another phone.
-    if (meaning === 'repeat' && isLive(body)) throw againstRules('already_in', 'Already clocked in');
-  }
+  const selfie = body.kind === 'in' ? await judgeClockIn(context, body) : null;
+  punch.selfieFileId = selfie?.fileId ?? null;
+  punch.flags.push(...(selfie?.flags ?? []));
   await insertPunches(db, [punch]);
+  if (selfie) await addToReview(db, punch, selfie.digest);
+  if (body.kind === 'out') await flagSwitchAfter(context, punch);
   return punch;
 }

@@ -1,0 +1,38 @@
+import type { Punch, PunchFlag } from '@workforce/core/punch';
+import type { Db } from '../database/tables';
+import { lineUpFrom } from '../people/access';
+import { touchUsers } from '../people/queries';
+
+/** A selfie shows on its owner's day, and in the review list of those above them. */
+export async function touchLines(db: Db, userIds: readonly string[]): Promise<void> {
+  const touched = new Set<string>();
+  for (const userId of userIds) {
+    if (!touched.has(userId)) for (const { id } of await lineUpFrom(db, userId)) touched.add(id);
+  }
+  await touchUsers(db, [...touched]);
+}
+
+export async function addToReview(
+  db: Db,
+  { id, userId, at, selfieFileId }: Pick<Punch, 'id' | 'userId' | 'at' | 'selfieFileId'>,
+  digest: string | null,
+): Promise<void> {
+  await db
+    .insertInto('selfies')
+    .values({ punchId: id, userId, takenAt: at, fileId: selfieFileId, digest })
+    .execute();
+  await touchLines(db, [userId]);
+}
+
+/** Flags take no part in any total, so this never changes hours. */
+export async function setPunchFlag(
+  db: Db,
+  punch: { id: string; flags: string },
+  flag: PunchFlag,
+  isSet: boolean,
+): Promise<void> {
+  const others = punch.flags.split(',').filter((held) => held && held !== flag);
+  const flags = (isSet ? [...others, flag] : others).join(',');
+  if (flags !== punch.flags)
+    await db.updateTable('punches').set({ flags }).where('id', '=', punch.id).execute();
+}
