@@ -5,13 +5,17 @@ import {
   launchCameraAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Lens, Shot } from './camera-types';
+
+/** iOS answers while its camera is still sliding away, and cannot present a sheet until that has ended. */
+const IOS_DISMISSAL_MS = 600;
 
 /** Only ever the camera: nothing in the app opens the gallery. On Android the lens is a hint. */
 export async function shoot(lens: Lens): Promise<Shot | 'cancelled' | 'denied'> {
   if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
   const { assets } = await launchCameraAsync({ mediaTypes: ['images'], cameraType: CameraType[lens] });
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_MS));
   return assets?.[0] ?? 'cancelled';
 }
 

@@ -1,5 +1,6 @@
 import type { Feature } from '@/hooks/use-features';
 import { ClockScreen } from '.';
+import { InterruptedClockIn } from './_components/interrupted-clock-in';
 import { punchWrite } from './punch-write';
 
 declare module '@/hooks/use-routes' {
@@ -11,4 +12,5 @@ declare module '@/hooks/use-routes' {
 export const clockFeature: Feature = {
   screens: [{ name: 'clock', getComponent: () => ClockScreen }],
   writes: [punchWrite],
+  slots: { overlay: InterruptedClockIn },
 };

@@ -13,6 +13,7 @@ import { useConfig, useToday } from '@/hooks/auth/use-account';
 import { formatDate, formatTime } from '@/utils/format';
 import { ForgottenNotice } from './_components/forgotten-notice';
 import { PunchButton, PunchNotice } from './_components/punch-controls';
+import { SelfieFrame } from './_components/selfie-frame';
 import { SiteCard } from './_components/site-card';
 import { currentPlan, standingText } from './clock-text';
 import { useLiveFix } from './use-live-fix';
@@ -51,6 +52,11 @@ export function ClockScreen(): ReactElement {
     >
       <ForgottenNotice clock={clock} />
       {live.problem ? <FixNotice problem={live.problem} onRetry={live.retry} /> : <SiteCard {...live} />}
+      {config.org.selfieRequired && clock.status === 'out' && (
+        <Card>
+          <SelfieFrame selfie={punching.selfie} width={120} />
+        </Card>
+      )}
       {punches.length > 0 && (
         <Card>
           <Heading>{i18n._('Punches')}</Heading>

@@ -8,8 +8,9 @@ import { useEnqueue } from '@/hooks/api/writes';
 import { useConfig } from '@/hooks/auth/use-account';
 import { type CaptureProblem, useCapture } from '@/hooks/use-capture';
 import { useVisible } from '@/hooks/use-visible';
-import type { Fix } from '@/utils/acquire-fix';
+import { acquireFix, type Fix, type FixResult, isFresh } from '@/utils/acquire-fix';
 import { punchWrite } from './punch-write';
+import { isRecent, SELFIE_DRAFT, type SelfieCamera, type TakenSelfie, useSelfie } from './use-selfie';
 
 /** After a punch the button turns into its opposite. A stray second tap must not undo the first. */
 const CONFIRM_MS = 2 * SECOND_MS;
@@ -19,16 +20,40 @@ export interface PunchRequest {
   projectId?: string;
 }
 
-export type PunchProblem = CaptureProblem | { cause: 'already_in' } | { cause: 'not_saved' };
+export type PunchProblem =
+  | CaptureProblem
+  | { cause: 'already_in' }
+  | { cause: 'not_saved' }
+  | { cause: 'selfie_too_old' }
+  | { cause: 'interrupted' };
+
+/** The selfie is on show, to be retaken or sent. */
+export interface SelfieProgress {
+  phase: 'selfie';
+  request: PunchRequest;
+  problem?: PunchProblem;
+  saving?: boolean;
+}
 
 export type PunchProgress =
   | { phase: 'idle' }
   | { phase: 'working' | 'done'; request: PunchRequest }
+  | SelfieProgress
   | { phase: 'failed'; request: PunchRequest; problem: PunchProblem };
+
+export interface SelfieStep extends Pick<SelfieCamera, 'taken' | 'busy' | 'problem'> {
+  retake: () => void;
+  confirm: () => void;
+  cancel: () => void;
+  /** Takes up a clock-in that the end of the app cut short. */
+  resume: (request: PunchRequest, taken: TakenSelfie | null) => void;
+}
 
 export interface Punching {
   progress: PunchProgress;
+  /** Render `PunchNotice` with it: that shows the problems, and the selfie step. */
   punch: (request: PunchRequest) => void;
+  selfie: SelfieStep;
 }
 
 /** The one path from a tap to a stored punch. It never waits for the network. */
@@ -38,8 +63,10 @@ export function usePunch(readyFix?: Fix | null): Punching {
   const capture = useCapture();
   const enqueue = useEnqueue();
   const visible = useVisible();
+  const camera = useSelfie();
   const [progress, setProgress] = useState<PunchProgress>({ phase: 'idle' });
   const busy = useRef(false);
+  const fixBeforeCamera = useRef<Fix | null>(null);
   if (!visible && progress.phase === 'failed') setProgress({ phase: 'idle' });
 
   // The search for a fix can be long, and another punch may be taken meanwhile.
@@ -55,24 +82,89 @@ export function usePunch(readyFix?: Fix | null): Punching {
     return () => clearTimeout(timer);
   }, [progress.phase]);
 
-  async function take({ kind, projectId }: PunchRequest): Promise<PunchProblem | null> {
-    const taken = await capture(readyFix);
-    if (taken.problem) return taken.problem;
-    const { punches, plans } = latestTimeline.current;
-    const clock = clockStateAt(Date.now(), punches, plans, org);
-    if (kind === 'in' && meaningOfIn(clock, projectId) === 'repeat') return { cause: 'already_in' };
-    await enqueue(punchWrite, { payload: { id: newId(), kind, projectId, ...taken.capture }, local: null });
-    return null;
+  async function locate(known?: Fix | null): Promise<FixResult> {
+    return known && isFresh(known) ? { fix: known } : acquireFix();
   }
 
-  async function punch(request: PunchRequest): Promise<void> {
+  /** Checks the place and the clock state, then stores the punch, unless it must wait for a selfie. */
+  async function attempt(request: PunchRequest, selfie?: TakenSelfie): Promise<PunchProgress> {
+    const { kind, projectId } = request;
+    const stop = (problem: PunchProblem): PunchProgress =>
+      selfie ? { phase: 'selfie', request, problem } : { phase: 'failed', request, problem };
+    const { fix, problem } = await locate(readyFix ?? (selfie && fixBeforeCamera.current));
+    if (problem) return stop({ cause: problem });
+    const taken = await capture(fix);
+    fixBeforeCamera.current = taken.problem ? null : fix;
+    if (taken.problem) return stop(taken.problem);
+    const { punches, plans } = latestTimeline.current;
+    const meaning = kind === 'in' && meaningOfIn(clockStateAt(Date.now(), punches, plans, org), projectId);
+    if (meaning === 'repeat') return stop({ cause: 'already_in' });
+    if (meaning === 'start' && org.selfieRequired && !selfie) return openCamera(request);
+
+    await enqueue(punchWrite, {
+      payload: { id: newId(), kind, projectId, selfieFileId: selfie?.photo.id, ...taken.capture },
+      local: null,
+      ...(selfie && { photos: [selfie.photo], endsDraft: SELFIE_DRAFT }),
+    });
+    camera.keep(null);
+    return { phase: 'done', request };
+  }
+
+  async function openCamera(request: PunchRequest): Promise<PunchProgress> {
+    await camera.open(request.projectId);
+    return { phase: 'selfie', request };
+  }
+
+  /** Runs one step at a time, however fast the taps. */
+  async function run(
+    meanwhile: Exclude<PunchProgress, { phase: 'idle' }>,
+    step: () => Promise<PunchProgress>,
+  ): Promise<void> {
     if (busy.current) return;
     busy.current = true;
-    setProgress({ phase: 'working', request });
-    const problem = await take(request).catch((): PunchProblem => ({ cause: 'not_saved' }));
-    busy.current = !problem;
-    setProgress(problem ? { phase: 'failed', request, problem } : { phase: 'done', request });
+    setProgress(meanwhile);
+    const next = await step().catch((): PunchProgress => ({
+      phase: meanwhile.phase === 'selfie' ? 'selfie' : 'failed',
+      request: meanwhile.request,
+      problem: { cause: 'not_saved' },
+    }));
+    busy.current = next.phase === 'done';
+    setProgress(next);
   }
 
-  return { progress, punch: (request) => void punch(request) };
+  const selfie: SelfieStep = {
+    taken: camera.taken,
+    busy: camera.busy,
+    problem: camera.problem,
+    retake() {
+      if (progress.phase !== 'selfie') return;
+      const { request } = progress;
+      void run({ phase: 'selfie', request }, () => openCamera(request));
+    },
+    confirm() {
+      const { taken } = camera;
+      if (progress.phase !== 'selfie' || !taken) return;
+      const { request } = progress;
+      void run({ phase: 'selfie', request, saving: true }, async () => {
+        if (isRecent(taken)) return attempt(request, taken);
+        camera.keep(null);
+        return { phase: 'selfie', request, problem: { cause: 'selfie_too_old' } };
+      });
+    },
+    cancel() {
+      if (busy.current) return;
+      camera.abandon();
+      setProgress({ phase: 'idle' });
+    },
+    resume(request, taken) {
+      camera.keep(taken);
+      setProgress({ phase: 'selfie', request, problem: { cause: 'interrupted' } });
+    },
+  };
+
+  return {
+    progress,
+    selfie,
+    punch: (request) => void run({ phase: 'working', request }, () => attempt(request)),
+  };
 }

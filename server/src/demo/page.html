@@ -77,6 +77,10 @@
         margin: 0;
         accent-color: #1d4ed8;
       }
+      select {
+        padding: 4px;
+        font: inherit;
+      }
       th {
         padding: 3px 12px 3px 0;
         text-align: start;
@@ -95,7 +99,13 @@
   </head>
   <body>
     <main>
-      <iframe title="The phone app" src="/app/" data-location="{at-site}" data-airplane="off"></iframe>
+      <iframe
+        title="The phone app"
+        src="/app/"
+        data-location="{at-site}"
+        data-airplane="off"
+        data-camera="{drawn-face}"
+      ></iframe>
       <aside>
         <h1>Workforce Attendance</h1>
         <p>Sign in, turn on airplane mode and clock in. Then turn it off and watch the punch sync.</p>
@@ -119,6 +129,19 @@
             <label
               ><input type="checkbox" name="airplane" role="switch" /> <strong>Airplane mode</strong></label
             >
+            <label
+              ><input type="checkbox" name="selfies" role="switch" />
+              <strong>Require a selfie to clock in</strong></label
+            >
+            <label
+              >The camera
+              <select name="camera">
+                <option value="{drawn-face}">sees a drawn face</option>
+                <option value="">asks for a file</option>
+                <option value="denied">is not allowed</option>
+              </select>
+            </label>
+            <p role="alert"></p>
           </form>
         </section>
         <p>
@@ -133,6 +156,46 @@
       switches.addEventListener('change', () => {
         phone.dataset.location = switches.elements.location.value;
         phone.dataset.airplane = switches.elements.airplane.checked ? 'on' : 'off';
+        phone.dataset.camera = switches.elements.camera.value;
+      });
+
+      async function send(method, path, body, headers) {
+        const reply = await fetch(path, {
+          method,
+          body: JSON.stringify(body),
+          headers: { ...(body && { 'content-type': 'application/json' }), ...headers },
+        });
+        const answer = await reply.json();
+        if (!reply.ok) throw new Error(answer.error.message);
+        return answer;
+      }
+
+      async function asAdmin(method, path, body) {
+        const { accessToken } = await send('POST', '/auth/login', {
+          username: 'admin',
+          password: '{password}',
+        });
+        return send(method, path, body, { authorization: `Bearer ${accessToken}` });
+      }
+
+      // This switch is the organisation's real setting, so it is read from the server and saved there.
+      const { selfies } = switches.elements;
+      const problem = switches.querySelector('[role=alert]');
+      selfies.disabled = true;
+      asAdmin('GET', '/config').then(
+        ({ org }) => Object.assign(selfies, { checked: org.selfieRequired, disabled: false }),
+        (error) => (problem.textContent = `The selfie setting could not be read: ${error.message}`),
+      );
+      selfies.addEventListener('change', async () => {
+        try {
+          await asAdmin('PUT', '/admin/org', { selfieRequired: selfies.checked });
+          problem.textContent = '';
+          // The app takes this for being opened again, and reads the setting at once.
+          phone.contentDocument.dispatchEvent(new Event('visibilitychange'));
+        } catch (error) {
+          selfies.checked = !selfies.checked;
+          problem.textContent = `The selfie setting was not saved: ${error.message}`;
+        }
       });
     </script>
   </body>

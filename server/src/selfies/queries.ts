@@ -37,7 +37,7 @@ function matching({ db, setup }: Source, { userIds, status, range }: SelfieFilte
       .where('selfies.takenAt', '<', startOf(addDays(range.to, 1)));
   }
   if (!userIds) return [query];
-  return [...inChunks(userIds, LIMITS.peoplePerCall)].map((ids) => query.where('selfies.userId', 'in', ids));
+  return inChunks(userIds, LIMITS.peoplePerCall).map((ids) => query.where('selfies.userId', 'in', ids));
 }
 
 export async function countSelfies(source: Source, filter: SelfieFilter): Promise<number> {

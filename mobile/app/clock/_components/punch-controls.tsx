@@ -1,11 +1,10 @@
 import { i18n } from '@lingui/core';
 import type { PunchKind } from '@workforce/core/punch';
 import type { ReactElement } from 'react';
-import { CaptureNotice } from '@/components/location/capture-notice';
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
-import { problemText } from '@/utils/problem-text';
 import type { Punching } from '../use-punch';
+import { ProblemNotice } from './problem-notice';
+import { SelfieSheet } from './selfie-sheet';
 
 interface ButtonProps {
   punching: Punching;
@@ -13,10 +12,16 @@ interface ButtonProps {
   variant?: 'primary' | 'light';
 }
 
-export function PunchButton({ punching: { progress, punch }, kind, variant }: ButtonProps): ReactElement {
+export function PunchButton({
+  punching: { progress, punch, selfie },
+  kind,
+  variant,
+}: ButtonProps): ReactElement {
   const onPress = (): void => punch({ kind });
-  if (progress.phase === 'working')
-    return <Button busy variant={variant} label={i18n._('Finding your location…')} onPress={onPress} />;
+  if (progress.phase === 'working') {
+    const label = selfie.busy ? i18n._('Taking your selfie…') : i18n._('Finding your location…');
+    return <Button busy variant={variant} label={label} onPress={onPress} />;
+  }
   if (progress.phase === 'done') {
     const label = progress.request.kind === 'in' ? i18n._('Clocked in') : i18n._('Clocked out');
     return <Button disabled variant={variant} icon="checkmark-circle" label={label} onPress={onPress} />;
@@ -28,11 +33,13 @@ export function PunchButton({ punching: { progress, punch }, kind, variant }: Bu
   );
 }
 
-/** Why the last tap stored nothing. */
-export function PunchNotice({ punching: { progress, punch } }: { punching: Punching }): ReactElement | null {
+/** Why the last tap stored nothing, or the selfie that it waits for. */
+export function PunchNotice({
+  punching: { progress, punch, selfie },
+}: {
+  punching: Punching;
+}): ReactElement | null {
+  if (progress.phase === 'selfie') return <SelfieSheet progress={progress} selfie={selfie} />;
   if (progress.phase !== 'failed') return null;
-  const { problem, request } = progress;
-  if (problem.cause === 'already_in') return <Notice tone="warning" title={i18n._('Already clocked in')} />;
-  if (problem.cause === 'not_saved') return <Notice tone="bad" title={problemText('phone_storage')} />;
-  return <CaptureNotice problem={problem} onRetry={() => punch(request)} />;
+  return <ProblemNotice problem={progress.problem} onRetry={() => punch(progress.request)} />;
 }
