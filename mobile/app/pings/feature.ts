@@ -1,3 +1,5 @@
 import type { Feature } from '@/hooks/use-features';
+import { Pinger } from './_components/pinger';
+import { SharingNote } from './_components/sharing-note';
 
-export const pingsFeature: Feature = {};
+export const pingsFeature: Feature = { slots: { overlay: Pinger, dashboard: SharingNote } };

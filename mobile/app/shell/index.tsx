@@ -20,6 +20,7 @@ import { activateLanguage } from '@/locales/language';
 import { NewerDatabaseError } from '@/offline/local-database';
 import { usePhoneState } from '@/store';
 import { AppLock } from './_components/app-lock';
+import { CrashBoundary, CrashedApp } from './_components/crash-boundary';
 import { StartFailure } from './_components/start-failure';
 import { Tabs } from './_components/tabs';
 import { features } from './features';
@@ -57,7 +58,9 @@ function InLanguage(): ReactElement {
   // Texts are translated as they render, so a new language renders everything anew.
   return (
     <KeyboardAvoidingView key={language} behavior="padding" style={styles.app} {...directionProps(language)}>
-      <CurrentStage />
+      <CrashBoundary fallback={CrashedApp}>
+        <CurrentStage />
+      </CrashBoundary>
     </KeyboardAvoidingView>
   );
 }

@@ -3,10 +3,12 @@ import { NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { Slot } from '@/components/ui/slot';
+import { noteScreen } from '@/device/crash-reports';
 import { useController } from '@/hooks/auth/use-account';
 import { useFeatures } from '@/hooks/use-features';
 import type { RouteParams } from '@/hooks/use-routes';
 import { isRightToLeft } from '@/locales/language';
+import { CrashBoundary, CrashedScreen } from './crash-boundary';
 import { TabBar } from './tab-bar';
 
 // Takes screens that are not in front out of the layout, in the browser as on a phone.
@@ -24,6 +26,8 @@ export function Tabs(): ReactElement {
         initialRouteName={controller.reopensOnProfile ? 'profile' : 'home'}
         backBehavior="fullHistory"
         screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <CrashBoundary fallback={CrashedScreen}>{children}</CrashBoundary>}
+        screenListeners={({ route }) => ({ focus: () => noteScreen(route.name) })}
         tabBar={(props) => <TabBar {...props} screens={screens} />}
       >
         {screens.map(({ name, getComponent }) => (
