@@ -18,7 +18,8 @@ function withoutMessage({ type, stacktrace, mechanism }: SentrySdk.Exception): S
       in_app,
     }));
   return {
-    type,
+    // The type is the error's `name`, which any code can overwrite.
+    type: type && /^\w*Error$/.test(type) ? type : 'Error',
     stacktrace: { frames },
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
   };
