@@ -39,7 +39,7 @@ test('with no DSN, Sentry is never loaded', () => {
 test('a crashed screen is reported without personal data, offers a way back and leaves the queue whole', async () => {
   Constants.expoConfig.extra.sentryDsn = 'https://key@sentry.test/1';
   startCrashReports();
-  const sentry = require('@sentry/react-native');
+  const sentry = jest.requireActual('@sentry/react-native');
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const worker = await (await install()).addUser({ name: 'Omar Farouk' });
   await signIn(worker);
