@@ -31,6 +31,8 @@ export const peopleFeature: Feature = {
         ['punches', 'userId', 'punches'],
         ['scheduleEntries', 'userId', 'scheduled days'],
         ['receipts', 'userId', 'records that they sent'],
+        ['formAssignments', 'userId', 'assigned forms'],
+        ['visits', 'engineerId', 'visits'],
         ['auditEntries', 'actorId', 'audit entries'],
       ],
       async remove({ db }, user) {
