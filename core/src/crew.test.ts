@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { afterPunch, crewFacts, standingOf } from './crew';
+import { afterPunch, crewFacts, neededSkippedIns, standingOf } from './crew';
 import { HOUR_MS, toInstant } from './dates';
 import { daysAround, previewPunch, suggestMissingOut } from './manual-punch';
 import { plansIn } from './plan';
@@ -67,6 +67,14 @@ describe('standing', () => {
     };
     fc.assert(fc.property(fc.array(step, { maxLength: 5 }), fc.nat(4), agrees), { seed: 3, numRuns: 500 });
   });
+});
+
+test('a skipped in is needed only once an earlier out has arrived, and until someone adds it', () => {
+  const skipped = [{ kind: 'in', at: toInstant(moment(`${DAY} 13:00`)), actorName: 'Supervisor' }];
+  const needed = (...times) => neededSkippedIns(DAY, timeline([`in ${DAY} 08:00`, ...times]), skipped, RULES);
+  expect(needed()).toEqual([]);
+  expect(needed(`out ${DAY} 12:00`)).toEqual(skipped);
+  expect(needed(`out ${DAY} 12:00`, `in ${DAY} 13:00`)).toEqual([]);
 });
 
 describe('before saving a manual punch', () => {

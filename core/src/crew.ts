@@ -1,6 +1,6 @@
 import type { WriteBody } from './api';
-import type { DayFlag, DayRules } from './attendance';
-import type { ClockState } from './clock-state';
+import type { DayFlag, DayRules, Timeline } from './attendance';
+import { type ClockState, clockStateAt } from './clock-state';
 import { type Instant, type IsoDate, MINUTE_MS, toInstant } from './dates';
 import type { Point } from './geofence';
 import type { Person } from './organisation';
@@ -167,4 +167,20 @@ export function afterPunch(
   const stint = { start: Date.parse(at), projectId: null, siteId: null };
   const opened = openStay(stint, windowsOf(facts.plans, rules.timezone), rules);
   return { ...facts, stay: toCrewStay(opened), since: at, forgotten: abandoned };
+}
+
+/** The day's skipped `in`s that would be stored now, because an earlier `out` has arrived since. */
+export function neededSkippedIns(
+  date: IsoDate,
+  { punches, plans }: Timeline,
+  skipped: readonly SkippedPunch[],
+  rules: DayRules,
+): SkippedPunch[] {
+  const windows = windowsOf(plans, rules.timezone);
+  return skipped.filter(({ kind, at }) => {
+    const ms = Date.parse(at);
+    if (kind !== 'in' || workDateAt(ms, windows, rules.timezone) !== date) return false;
+    const { status, stay } = clockStateAt(ms, punches, plans, rules);
+    return status === 'out' && stay?.date === date;
+  });
 }

@@ -2,6 +2,7 @@ import { groupInto, inChunks } from '@workforce/core/collections';
 import {
   type Crew,
   CREW_LOOKBACK_DAYS,
+  type CrewFacts,
   crewFacts,
   type RecentPunch,
   type SkippedPunch,
@@ -9,7 +10,9 @@ import {
 } from '@workforce/core/crew';
 import { addDays, type DateRange, toInstant } from '@workforce/core/dates';
 import { LIMITS } from '@workforce/core/limits';
+import { daysAround } from '@workforce/core/manual-punch';
 import type { Person } from '@workforce/core/organisation';
+import type { DayPlan } from '@workforce/core/plan';
 import type { PunchFlag } from '@workforce/core/punch';
 import { dateInZone, momentInZone } from '@workforce/core/zone';
 import { loadPlans } from '../attendance/timelines';
@@ -35,9 +38,16 @@ async function recentPunches(
     .where('voided', '=', 0)
     .where('supersededBy', 'is', null)
     .execute();
-  const punches = rows.map((row) => ({
-    ...row,
-    flags: row.flags ? (row.flags.split(',') as PunchFlag[]) : [],
+  const punches = rows.map(({ id, userId, kind, at, projectId, source, flags, lat, lng }) => ({
+    id,
+    userId,
+    kind,
+    at,
+    projectId,
+    source,
+    lat,
+    lng,
+    flags: flags ? (flags.split(',') as PunchFlag[]) : [],
     siteId: null,
     voided: false,
     supersededBy: null,
@@ -45,22 +55,35 @@ async function recentPunches(
   return groupInto(punches, ({ userId }) => userId);
 }
 
-export async function loadCrew(source: Source, people: readonly Person[]): Promise<Crew> {
+/** At most `LIMITS.peoplePerCall` people. */
+async function loadFacts(source: Source, people: readonly Person[]): Promise<CrewFacts[]> {
   const { db, setup, now } = source;
   const today = dateInZone(now, setup.org.timezone);
-  const range = { from: addDays(today, -CREW_LOOKBACK_DAYS), to: addDays(today, 1) };
-  const start = momentInZone(range.from, '00:00', setup.org.timezone);
+  const near = daysAround(today);
+  const whole = { ...near, from: addDays(today, -CREW_LOOKBACK_DAYS) };
+  const ids = people.map(({ id }) => id);
+  const punches = await recentPunches(db, ids, momentInZone(whole.from, '00:00', setup.org.timezone), now);
+  const pings = await lastPings(db, ids);
+  const factsWith = (plans: Map<string, DayPlan[]>, { id, name }: Person): CrewFacts => {
+    const recent = { punches: punches.get(id) ?? [], plans: plans.get(id) ?? [], ping: pings.get(id) };
+    return crewFacts({ id, name }, recent, setup.org, now);
+  };
+
+  // An older shift can only date or lengthen a stay, so it is read just for those with one that looks unclosed.
+  const nearPlans = await loadPlans(source, ids, near);
+  const facts = people.map((person) => factsWith(nearPlans, person));
+  const unclosedIds = facts
+    .filter(({ stay, forgotten }) => forgotten.length > 0 || (stay && stay.date < today))
+    .map(({ id }) => id);
+  const wholePlans = await loadPlans(source, unclosedIds, whole);
+  return facts.map((each) => (wholePlans.has(each.id) ? factsWith(wholePlans, each) : each));
+}
+
+export async function loadCrew(source: Source, people: readonly Person[]): Promise<Crew> {
   const members: Crew['members'] = [];
   for (const chunk of inChunks(people, LIMITS.peoplePerCall)) {
-    const ids = chunk.map(({ id }) => id);
-    const punches = await recentPunches(db, ids, start, now);
-    const plans = await loadPlans(source, ids, range);
-    const pings = await lastPings(db, ids);
-    for (const person of chunk) {
-      const { id } = person;
-      const recent = { punches: punches.get(id) ?? [], plans: plans.get(id) ?? [], ping: pings.get(id) };
-      const facts = crewFacts(person, recent, setup.org, now);
-      members.push({ ...facts, status: standingOf(facts, setup.org, now).status });
+    for (const facts of await loadFacts(source, chunk)) {
+      members.push(Object.assign(facts, { status: standingOf(facts, source.setup.org, source.now).status }));
     }
   }
   return { members };
