@@ -13,6 +13,10 @@ const parts = {
       { PREVIEW_BASE_URL: '/app' },
     );
   },
+  portal() {
+    step('Compiling the portal’s translations', 'npm run --silent locales', 'portal');
+    step('Building the portal', 'vite build --logLevel warn', 'portal');
+  },
   async server() {
     console.log('\n▸ Building the server');
     const { dependencies } = JSON.parse(readFileSync(`${ROOT}/package.json`, 'utf8'));
