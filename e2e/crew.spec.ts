@@ -56,7 +56,7 @@ test('check 8: of 4 reports with 1 already in, Bulk in punches 3 and skips 1', a
 
   await expect(phone.text('Confirmed by the server')).toBeVisible();
   await expect(phone.role('dialog', 'Bulk in')).toContainText(
-    /Punched3Skipped1.?Badr ZakiSkipped: Already clocked in/,
+    /Punched3Skipped1.?Badr ZakiSkipped: Already in/,
   );
   const trails = await Promise.all(crew.map(trailOf));
   expect(trails.map((entries) => entries.map(({ after }) => after.source))).toEqual([
@@ -141,7 +141,7 @@ test('offline, a missing out is added and edited, and a crew punch that ends dif
   await expect(phone.text('3 queued')).toBeVisible();
 
   await context.setOffline(false);
-  await expect(phone.text(/Adel Zaki · Skipped: Already clocked in/)).toBeVisible();
+  await expect(phone.text(/Adel Zaki · Skipped: Already in/)).toBeVisible();
   expect((await trailOf(adel)).map(({ action }) => action)).toEqual(['edit', 'create']);
   const { days } = await adel.get(`/attendance?from=${DAY}&to=${DAY}`);
   expect(days).toMatchObject([{ workedMin: 600 }]);
@@ -175,6 +175,7 @@ test('a void that loses to another edit overwrites nothing, and the employee is 
 
   await phone.tab('Profile');
   await phone.tap('Sign out');
+  await phone.role('dialog', 'Sign out?').getByRole('button', { name: 'Sign out' }).click();
   await phone.signIn(adel.user.username);
   await expect(phone.text(/In changed 08:00 → 07:30 · Khalid Mansour/)).toBeVisible();
   await phone.tap('Mark as seen');
@@ -207,6 +208,7 @@ tour('crew and audit', async ({ phone, page, look }) => {
   await phone.tile('Crew');
   await phone.tab(starting('All'));
   await phone.role('checkbox', /./).first().click();
+  await expect(phone.text('Daniel Okoro')).toBeVisible();
   await look('crew-selection');
   await phone.tap('Bulk in');
   await expect(phone.text('Confirmed by the server')).toBeVisible();
@@ -214,6 +216,7 @@ tour('crew and audit', async ({ phone, page, look }) => {
   await phone.tap('Done');
 
   await phone.tile('Audit trail');
+  await expect(phone.text(/Layla Haddad/).first()).toBeVisible();
   await look('audit');
   await phone.tap('Filter');
   await look('audit-filter');

@@ -5,7 +5,6 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { ManualPunchSheet, type PunchStart } from '@/app/audit/_components/manual-punch-sheet';
 import { Input } from '@/components/form/text-field';
 import { Button } from '@/components/ui/button';
-import { CheckRow } from '@/components/ui/check-row';
 import { Segmented, UnderlineFilter } from '@/components/ui/choices';
 import { Figures } from '@/components/ui/figures';
 import { Card } from '@/components/ui/layout';
@@ -21,6 +20,7 @@ import { CrewMap } from './_components/crew-map';
 import { MemberRow } from './_components/member-row';
 import { PunchBar } from './_components/punch-bar';
 import { ResultSheet, SurpriseNotices } from './_components/results';
+import { SelectAll } from './_components/select-box';
 import { type CrewFilter, filterLabel, FILTERS, passes, STATUSES, statusLook } from './looks';
 import { type Member, useCrew } from './use-crew';
 
@@ -153,8 +153,8 @@ export function CrewScreen(): ReactElement {
           {overview}
           {members.length > 0 && <UnderlineFilter options={filters} value={filter} onChange={setFilter} />}
           {listed.length > 1 && (
-            <CheckRow
-              title={i18n._('Select all ({count})', { count: formatNumber(listed.length) })}
+            <SelectAll
+              count={listed.length}
               checked={listed.every(({ id }) => selected.has(id))}
               onChange={selectListed}
             />

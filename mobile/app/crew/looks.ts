@@ -28,8 +28,8 @@ export function passes({ status, isDue, openDates }: Member, filter: CrewFilter)
 }
 
 export const SKIP_TEXTS: Record<SkipCode, () => string> = {
-  already_in: () => i18n._('Already clocked in'),
-  already_out: () => i18n._('Not clocked in'),
+  already_in: () => i18n._('Already in'),
+  already_out: () => i18n._('Already out'),
   forbidden: () => i18n._('No longer in your crew'),
   account_disabled: () => i18n._('Account disabled'),
 };

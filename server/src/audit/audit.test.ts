@@ -2,9 +2,13 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { toPunch } from '../punches/queries';
-import { startServer } from '../testing/start-server';
+import { ON_POSTGRES, startServer } from '../testing/start-server';
 import { GATE, riyadh } from '../testing/test-server';
 import { verifyTrail } from './verify';
+
+const UNGUARD = ON_POSTGRES
+  ? ['drop trigger audit_no_change on "auditEntries"']
+  : ['drop trigger audit_no_update', 'drop trigger audit_no_delete'];
 
 async function withEntries(count = 0) {
   const server = await startServer({ now: '2026-05-25 20:00' });
@@ -89,7 +93,9 @@ describe('tampering', () => {
   test.each([
     `update "auditEntries" set reason = 'x'`,
     'delete from "auditEntries"',
-    'insert or replace into "auditEntries" select * from "auditEntries"',
+    ON_POSTGRES
+      ? 'truncate "auditEntries"'
+      : 'insert or replace into "auditEntries" select * from "auditEntries"',
   ])('the database refuses: %s', async (statement) => {
     const { run } = await withEntries(1);
     await expect(run(statement)).rejects.toThrow('cannot be changed or deleted');
@@ -97,7 +103,7 @@ describe('tampering', () => {
 
   test('a punch is not stored when its entry cannot be', async () => {
     const { worker, enter, run } = await withEntries();
-    await run(`create trigger full before insert on "auditEntries" begin select raise(abort, 'full'); end`);
+    await run('alter table "auditEntries" rename column hash to gone');
     expect((await enter()).error.code).toBe('server_error');
     expect((await worker.days('2026-05-25'))[0].punches).toEqual([]);
   });
@@ -110,8 +116,7 @@ describe('tampering', () => {
   ])('with the guards dropped, verifying finds: %s', async (statement, fault) => {
     const { run, verify } = await withEntries(3);
     expect((await verify()).head.seq).toBe(3);
-    await run('drop trigger audit_no_update');
-    await run('drop trigger audit_no_delete');
+    for (const unguard of UNGUARD) await run(unguard);
     await run(statement);
     expect((await verify()).fault).toMatch(fault);
   });
@@ -121,7 +126,7 @@ describe('tampering', () => {
     const earlier = (await verify()).head;
     const { id } = await enter();
     const { head } = await verify(earlier.hash);
-    await run('drop trigger audit_no_delete');
+    for (const unguard of UNGUARD) await run(unguard);
     await run('delete from "auditEntries" where seq = 2');
     await run(`delete from punches where id = '${id}'`);
     expect(await verify()).toEqual({ head: earlier });

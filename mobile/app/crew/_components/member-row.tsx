@@ -4,17 +4,16 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { flagTag, planText, queuedLook } from '@/components/attendance/looks';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
 import { Card, Inline, Stack } from '@/components/ui/layout';
 import type { PillProps } from '@/components/ui/pill';
 import { Row } from '@/components/ui/row';
-import { Touchable } from '@/components/ui/touchable';
-import { colours, space } from '@/constants/theme';
+import { colours } from '@/constants/theme';
 import { useConfig } from '@/hooks/auth/use-account';
 import { useNavigator } from '@/hooks/use-routes';
 import { formatDate, formatTimeOn, isolate, joinFacts } from '@/utils/format';
 import { filterLabel, statusLook } from '../looks';
 import type { Member } from '../use-crew';
+import { SelectBox } from './select-box';
 
 interface Props {
   member: Member;
@@ -40,19 +39,11 @@ export const MemberRow = memo(function MemberRow({ member, today, selected, onTo
   return (
     <Card gap="sm" style={selected && styles.selected}>
       <Inline gap="none">
-        <Touchable
-          role="checkbox"
-          aria-checked={selected}
+        <SelectBox
           label={i18n._('Select {name}', { name: isolate(name) })}
+          checked={selected}
           onPress={() => onToggle(id)}
-          style={styles.box}
-        >
-          <Icon
-            name={selected ? 'checkbox' : 'square-outline'}
-            size={24}
-            colour={selected ? colours.hero : colours.muted}
-          />
-        </Touchable>
+        />
         <Stack grow>
           <Row
             title={name}
@@ -79,5 +70,4 @@ export const MemberRow = memo(function MemberRow({ member, today, selected, onTo
 
 const styles = StyleSheet.create({
   selected: { borderColor: colours.hero },
-  box: { alignSelf: 'stretch', alignItems: 'center', marginStart: -space.sm },
 });
