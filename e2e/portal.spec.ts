@@ -107,8 +107,8 @@ test('from init, an admin sets up 200 people, a worker clocks in, and payroll ge
     expect(timesheet.find(({ username }) => username === '00123')).toMatchObject({
       name: 'سارة الحربي',
       date: workday,
-      worked_min: '540',
-      overtime_min: '60',
+      workedMin: '540',
+      overtimeMin: '60',
     });
 
     expect(portal.policy).toMatch(/default-src 'none'; script-src 'self';/);
@@ -136,7 +136,7 @@ test('a non-admin, a reporting loop, losing the last admin and deleting what is 
   await portal.save('Close');
 
   await portal.press(PEOPLE.admin.name);
-  await portal.panel.getByText('Admin', { exact: true }).click();
+  await page.getByRole('switch', { name: /^Admin/ }).uncheck();
   await portal.press('Save');
   await expect(portal.panel).toContainText('This is the last admin');
   await portal.save('Close');
@@ -197,8 +197,7 @@ test('what the admin sets up reaches a phone, and what the phone sends comes bac
           .fill(label);
     },
   );
-  await add('Approval chains', 'Add chain', {}, async () => {
-    await portal.field('Request').selectOption('form');
+  await add('Approval chains', 'Form', {}, async () => {
     await portal.field('Decided by').selectOption('person');
     await portal.pick('Person', 'Priya');
   });

@@ -32,6 +32,9 @@ export interface TimesheetRow extends SheetPerson, AttendanceSummary {
   delayedPunches: number;
 }
 
+/** Such a day keeps someone who has been disabled on the timesheet. */
+export const bearsOnPay = (day: AttendanceDay): boolean => day.punches.length > 0 || day.plan.leave !== null;
+
 export const SETUP_STEPS = ['sites', 'people', 'shifts', 'schedule'] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
 

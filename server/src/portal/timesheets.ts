@@ -5,7 +5,13 @@ import { inChunks } from '@workforce/core/collections';
 import { addDays, type DateRange, lengthInDays } from '@workforce/core/dates';
 import { syncDelayMin } from '@workforce/core/punch';
 import { CONTEXT_DAYS } from '@workforce/core/stays';
-import type { PeoplePage, SheetPerson, TimesheetRow, TodayRow } from '@workforce/core/timesheet';
+import {
+  bearsOnPay,
+  type PeoplePage,
+  type SheetPerson,
+  type TimesheetRow,
+  type TodayRow,
+} from '@workforce/core/timesheet';
 import { dateInZone } from '@workforce/core/zone';
 import { z } from 'zod';
 import { loadTimelines } from '../attendance/timelines';
@@ -18,11 +24,11 @@ const PERSON_DAYS_PER_TURN = 500;
 
 const pageQuery = z.object({ after: uuid.optional() });
 
-/** Someone who is disabled keeps a row only where they have punches, as those are still to be paid. */
+/** Someone who is disabled keeps a row only where they worked or had leave. */
 async function pageOfPeople<Row>(
   context: Context & { query: { after?: string } },
   range: DateRange,
-  rowOf: (person: SheetPerson, timeline: Timeline) => { row: Row; hasPunches: boolean } | undefined,
+  rowOf: (person: SheetPerson, timeline: Timeline) => { row: Row; isOwed: boolean } | undefined,
 ): Promise<PeoplePage<Row>> {
   const people = await context.db
     .selectFrom('users')
@@ -42,7 +48,7 @@ async function pageOfPeople<Row>(
     for (const { active, ...person } of turn) {
       const timeline = timelines.get(person.id);
       const found = timeline && rowOf(person, timeline);
-      if (found && (active || found.hasPunches)) rows.push(found.row);
+      if (found && (active || found.isOwed)) rows.push(found.row);
     }
     await setImmediate();
   }
@@ -58,11 +64,11 @@ export function timesheetRoutes(api: Api): void {
       const date = clock.status === 'in' ? clock.stay.date : today;
       const [day] = attendanceDays({ from: date, to: date }, timeline, setup.org, now);
       if (!day) return undefined;
-      const { status, firstIn, lastOut, workedMin, lateMin, open, flags, plan, punches } = day;
+      const { status, firstIn, lastOut, workedMin, lateMin, open, flags, plan } = day;
       const figures = { date, status, firstIn, lastOut, workedMin, lateMin, open, flags };
       return {
         row: { ...person, ...figures, clock: clock.status, shiftId: plan.shift?.id ?? null },
-        hasPunches: punches.length > 0,
+        isOwed: bearsOnPay(day),
       };
     });
   });
@@ -84,7 +90,7 @@ export function timesheetRoutes(api: Api): void {
           flags: [...new Set(days.flatMap(({ flags }) => flags))],
           delayedPunches: punches.filter((punch) => syncDelayMin(punch) > 0).length,
         },
-        hasPunches: punches.length > 0,
+        isOwed: days.some(bearsOnPay),
       };
     });
   });
