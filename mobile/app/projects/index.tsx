@@ -24,6 +24,7 @@ export function ProjectsScreen(): ReactElement {
   const runningId = activeProjectId(clock);
   const unbookedMin = times.get(null)?.minutes ?? 0;
   const isForgotten = clock.status === 'forgotten';
+  const hasNotice = punching.progress.phase === 'failed' || punching.progress.phase === 'selfie';
 
   const open = read.data?.projects ?? [];
   // A project that closed during the day keeps its time, and its way out.
@@ -55,7 +56,7 @@ export function ProjectsScreen(): ReactElement {
         detail: i18n._('Your administrator assigns projects. You can still clock in without one.'),
       }}
       footer={
-        (isForgotten || punching.progress.phase === 'failed') && (
+        (isForgotten || hasNotice) && (
           <>
             <PunchNotice punching={punching} />
             {isForgotten && <PunchButton punching={punching} kind="out" />}
