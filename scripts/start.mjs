@@ -12,8 +12,9 @@ function newestSource() {
 }
 
 installIfNeeded();
-const builtAt = Math.min(...['dist/workforce.js', 'dist/preview/index.html'].map(modifiedAt));
-if (builtAt < newestSource()) step('Building', 'node scripts/build.mjs');
+const isWhole = ['preview', 'portal'].every((part) => modifiedAt(`dist/${part}/index.html`));
+// The server is built last.
+if (!isWhole || modifiedAt('dist/workforce.js') < newestSource()) step('Building', 'node scripts/build.mjs');
 
 process.argv.splice(2, 0, 'demo');
 await import('../dist/workforce.js');

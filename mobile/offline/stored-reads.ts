@@ -15,6 +15,10 @@ export class ReadError extends Error {
   constructor(readonly reason: Failure | Refusal) {
     super('The server could not be read');
   }
+
+  get isRefusal(): boolean {
+    return typeof this.reason !== 'string';
+  }
 }
 
 /** The last answer to each GET, kept so that every screen opens offline. */

@@ -10,6 +10,7 @@ import { type AppController, LAST_PULSE } from '@/hooks/auth/app-controller';
 import type { Feature } from '@/hooks/use-features';
 import { isInForeground } from '@/hooks/use-visible';
 import type { Account } from '@/offline/account';
+import { ReadError } from '@/offline/stored-reads';
 import { syncChanged } from '@/store/slices/sync';
 
 const PULSE_MS = 45 * SECOND_MS;
@@ -44,9 +45,10 @@ function pulser({
     for (const path of new Set(
       features.flatMap((feature) => feature.keepOffline?.(reply.body, today) ?? []),
     )) {
-      const fetched = await queries.fetchQuery(readQuery(account, path)).catch(() => null);
-      // The next pulse tries again.
-      if (!fetched) seen = null;
+      await queries.fetchQuery(readQuery(account, path)).catch((error: unknown) => {
+        // The next pulse tries again, unless the server refused: asking every 45 seconds would not change that.
+        if (!(error instanceof ReadError && error.isRefusal)) seen = null;
+      });
     }
     if (seen) await account.outbox.forgetSentBefore(Date.now() - KEEP_SENT_MS);
     return true;

@@ -38,11 +38,10 @@ function toRead<Data>(
   stored: UseQueryResult<Snapshot<Data> | null> | undefined,
   connected: boolean,
 ): Read<Data> {
-  const fetchProblem = fresh.error instanceof ReadError ? fresh.error.reason : null;
-  const problem = connected ? fetchProblem : 'unreachable';
+  const error = fresh.error instanceof ReadError ? fresh.error : null;
+  const problem = connected ? (error?.reason ?? null) : 'unreachable';
   // What the server now refuses to show is not shown from the phone's copy either.
-  const isRefused = fetchProblem !== null && typeof fetchProblem !== 'string';
-  const snapshot = isRefused ? null : (fresh.data ?? stored?.data);
+  const snapshot = error?.isRefusal ? null : (fresh.data ?? stored?.data);
   const emptyBecause = problem === 'unreachable' ? 'offline' : 'failed';
   const emptyState = problem && !stored?.isPending ? emptyBecause : 'loading';
   return {
