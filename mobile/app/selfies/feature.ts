@@ -2,7 +2,7 @@ import { i18n } from '@lingui/core';
 import { leadsPeople } from '@workforce/core/organisation';
 import type { Feature } from '@/hooks/use-features';
 import { SelfiesScreen } from '.';
-import { PunchSelfie } from './_components/punch-selfie';
+import { DaySelfies } from './_components/day-selfies';
 import { monthPath } from './use-selfies';
 import { verdictWrite } from './verdict-write';
 
@@ -29,6 +29,6 @@ export const selfiesFeature: Feature = {
     already_reviewed: () => i18n._('Someone disputed this selfie in the meantime.'),
     photo_missing: () => i18n._('The server could not take one of the photos.'),
   },
-  slots: { punch: PunchSelfie },
+  slots: { dayDetail: DaySelfies },
   keepOffline: ({ org, user }, today) => (org.selfieRequired ? [monthPath(today, user.id)] : []),
 };
