@@ -75,7 +75,14 @@ export const PASSWORD_INPUT = {
 } as const;
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minWidth: 0, paddingVertical: space.md, color: colours.text, outlineWidth: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: space.md,
+    color: colours.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
   leftToRight: { writingDirection: 'ltr', textAlign: 'left' },
   reveal: { alignItems: 'center', marginEnd: -space.sm },

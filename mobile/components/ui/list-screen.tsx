@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { useVisible } from '@/hooks/use-visible';
 import { Stack } from './layout';
 import { pullToRefresh, ScreenEnd, ScreenFrame, type ScreenProps, ScreenTop, sheetStyles } from './screen';
 import { EmptyState, type EmptyStateProps } from './states';
@@ -14,6 +15,20 @@ interface Props<Item> extends ScreenProps {
   onEndReached?: () => void;
 }
 
+/**
+ * A hidden screen's rows measure 0, and FlashList's estimate for new rows can then round to below 0, after which
+ * it draws none. So a list whose length changed while it was hidden starts afresh.
+ */
+function useListKey(length: number): number {
+  const visible = useVisible();
+  const [shown, setShown] = useState({ key: 0, length, visible });
+  if (visible !== shown.visible || (visible && length !== shown.length)) {
+    const changedUnseen = visible && !shown.visible && length !== shown.length;
+    setShown({ key: shown.key + Number(changedUnseen), length, visible });
+  }
+  return shown.key;
+}
+
 /** A screen whose body is a list of any length. Its children stand above the list. */
 export function ListScreen<Item>({
   items,
@@ -24,9 +39,11 @@ export function ListScreen<Item>({
   ...screen
 }: Props<Item>): ReactElement {
   const { read, footer, children } = screen;
+  const listKey = useListKey(items.length);
   return (
     <ScreenFrame footer={footer}>
       <FlashList
+        key={listKey}
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item }) => <View style={sheetStyles.content}>{renderItem(item)}</View>}

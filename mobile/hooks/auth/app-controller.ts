@@ -104,12 +104,14 @@ export class AppController {
     const { account, phone } = this;
     const { last } = this.saved;
     account?.close();
-    await this.save({ status: 'signed_out', ...changes });
+    await this.persist({ status: 'signed_out', ...changes });
+    // Cleared before Sign-in shows, or a slow phone could wipe the next person's tokens.
+    const tokens = account && (await phone.vault.read().catch(() => null));
+    if (account) await phone.vault.clear().catch(() => undefined);
+    this.store.dispatch(signInChanged({ status: 'signed_out', ...changes }));
     if (!account || !last) return;
     this.account = null;
     await account.reads.erase();
-    const tokens = await phone.vault.read().catch(() => null);
-    await phone.vault.clear();
     const data = tokens && { refreshToken: tokens.refreshToken };
     if (data) void call(phone.transport, last.server, { method: 'POST', url: '/auth/logout', data });
   }
