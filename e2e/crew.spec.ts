@@ -33,6 +33,21 @@ function clockIn(person, at = new Date().toISOString()) {
   });
 }
 
+/** More entries than one page holds, about someone else. */
+async function fillTrail(demo) {
+  const manager = await demo.as('manager');
+  for (let minute = 5; minute < 60; minute++) {
+    const at = onThatDay(`09:${String(minute).padStart(2, '0')}`);
+    await manager.post('/punches', {
+      source: 'manual',
+      userId: PEOPLE.noura.id,
+      kind: 'in',
+      at,
+      reason: 'Gate log',
+    });
+  }
+}
+
 const trailOf = async (person) => (await person.get('/audit')).entries;
 
 async function findInCrew(phone, search) {
@@ -71,9 +86,11 @@ test('check 8: of 4 reports with 1 already in, Bulk in punches 3 and skips 1', a
 
 test('check 9: a manual punch with a reason gives an audit entry with the supervisor as actor', async ({
   phone,
+  page,
   demo,
 }) => {
   const adel = await hire(demo, 'Adel Zaki');
+  await fillTrail(demo);
   await phone.signIn('supervisor');
   await phone.tile('Crew');
   await phone.tap('Manual punch');
@@ -105,6 +122,19 @@ test('check 9: a manual punch with a reason gives an audit entry with the superv
       after: { at: onThatDay('08:00') },
     },
   ]);
+
+  await phone.text('In added: 08:00').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1200);
+    await expect(phone.text('“Phone battery ran out”')).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+
+  await phone.tap('Filter');
+  await phone.field('Changed by').click();
+  await phone.text('Layla Haddad').last().click();
+  await phone.tap('Show entries');
+  await expect(phone.text('“Entered for the wrong person”')).toBeVisible();
+  await expect(phone.text('“Gate log”')).toHaveCount(0);
 });
 
 test('offline, a missing out is added and edited, and a crew punch that ends differently is reported', async ({
@@ -187,6 +217,7 @@ tour('crew and audit', async ({ phone, page, look }) => {
   const starting = (text, values) => new RegExp(`^${phone.t(text, values).split('§')[0]}`);
   await phone.signIn('supervisor');
   await phone.tile('Crew');
+  await expect(phone.text('Daniel Okoro')).toBeVisible();
   await look('crew');
   await phone.tab('Map');
   await look('crew-map');
