@@ -1,6 +1,6 @@
 import type { ServerOptions } from 'node:https';
 import swagger from '@fastify/swagger';
-import { SERVICE_HEADER, SERVICE_NAME } from '@workforce/core/api';
+import { SERVICE_NAME } from '@workforce/core/api';
 import { LIMITS } from '@workforce/core/limits';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
@@ -12,6 +12,7 @@ import { features } from './features';
 import { Api } from './http/api';
 import { answerError } from './http/errors';
 import { parseOrRefuse } from './http/fields';
+import { EVERY_REPLY } from './http/headers';
 import { notFound } from './http/refusal';
 import { pulseRoute } from './pulse/routes';
 
@@ -47,7 +48,7 @@ export async function buildApp({
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(notFound('address')));
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header(SERVICE_HEADER, SERVICE_NAME).header('cache-control', 'no-store');
+    reply.headers(EVERY_REPLY);
     done();
   });
 

@@ -10,10 +10,14 @@ export interface DataOptions {
 
 export const sqliteFileIn = (folder: string): string => join(folder, 'workforce.sqlite');
 
-/** Opens the folder's SQLite file, or PostgreSQL where an address is given. Makes what is missing. */
-export function openData(folder: string, databaseUrl = process.env.DATABASE_URL): Promise<Database> {
+export function makePrivateFolder(folder: string): void {
   mkdirSync(folder, { recursive: true });
   chmodSync(folder, 0o700);
+}
+
+/** Opens the folder's SQLite file, or PostgreSQL where an address is given. Makes what is missing. */
+export function openData(folder: string, databaseUrl = process.env.DATABASE_URL): Promise<Database> {
+  makePrivateFolder(folder);
   return openDatabase(
     databaseUrl ? postgresEngine(databaseUrl) : sqliteEngine(sqliteFileIn(folder)),
     migrations,

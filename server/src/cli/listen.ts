@@ -8,6 +8,9 @@ import { features } from '../features';
 export const DEFAULT_PORT = 8443;
 export const LOGGER = { level: 'warn' };
 
+const STOP_WITHIN_MS = 60_000;
+const STOP_CHECK_MS = 50;
+
 export function parsePort(typed: string): number {
   if (!/^\d{1,5}$/.test(typed) || Number(typed) > 65_535)
     throw new InvalidArgumentError('Give a number from 0 to 65535.');
@@ -22,12 +25,34 @@ async function sweep(app: FastifyInstance, database: Database): Promise<void> {
   }
 }
 
+/**
+ * Node's own close waits for as long as a client keeps its connection open. This one hangs up once the last
+ * request is answered, or on a client that stalls.
+ */
+function gracefulCloser(app: FastifyInstance): () => Promise<void> {
+  let inFlight = 0;
+  const answered = (): void => void inFlight--;
+  app.server.on('request', (_request, response) => {
+    inFlight++;
+    response.on('close', answered);
+  });
+  return async () => {
+    const deadline = Date.now() + STOP_WITHIN_MS;
+    const watch = setInterval(() => {
+      if (inFlight === 0 || Date.now() > deadline) app.server.closeAllConnections();
+    }, STOP_CHECK_MS);
+    await app.close();
+    clearInterval(watch);
+  };
+}
+
 /** Serves until a signal, then finishes the requests in flight. Resolves to the port, once it is open. */
 export async function listen(
   app: FastifyInstance,
   database: Database,
   address: { host: string; port: number },
 ): Promise<number> {
+  const closeServer = gracefulCloser(app);
   await app.listen(address).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new Error(`Port ${address.port} is in use. Stop the other program, or choose another with --port.`);
@@ -37,7 +62,7 @@ export async function listen(
 
   async function stop(): Promise<void> {
     clearInterval(hourly);
-    await app.close();
+    await closeServer();
     await sweeping;
     await database.close();
   }

@@ -16,6 +16,10 @@ export const IN_MEMORY = ':memory:';
 
 const MAX_CACHED_STATEMENTS = 500;
 const WRITE_LOCK_KEY = 7_301_001;
+const CONNECT_WITHIN_MS = 30_000;
+
+/** A server that freezes while it holds the lock is cut off, so that the others can go on. */
+const TAKE_WRITE_LOCK = `select pg_advisory_xact_lock(${WRITE_LOCK_KEY}), set_config('idle_in_transaction_session_timeout', '60s', true)`;
 
 function connectSqlite(file: string): Db {
   const connection = new Sqlite(file);
@@ -49,7 +53,13 @@ function connectPostgres(connectionString: string, max: number): Db {
   const types = new pg.TypeOverrides();
   // Counts come back as 64-bit integers, which pg would hand over as text.
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, max, types });
+  const pool = new pg.Pool({
+    connectionString,
+    max,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_WITHIN_MS,
+  });
   // The pool replaces a broken connection; with no listener, its error would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
@@ -57,11 +67,12 @@ function connectPostgres(connectionString: string, max: number): Db {
 }
 
 export function postgresEngine(url: string): Engine {
+  if (!/^postgres(ql)?:\/\//.test(url)) throw new Error('DATABASE_URL must begin with postgresql://.');
   return {
     name: 'postgres',
     reader: connectPostgres(url, 10),
     writer: connectPostgres(url, 1),
-    beginStatements: ['begin', `select pg_advisory_xact_lock(${WRITE_LOCK_KEY})`],
+    beginStatements: ['begin isolation level read committed', TAKE_WRITE_LOCK],
   };
 }
 

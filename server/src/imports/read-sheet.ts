@@ -1,7 +1,7 @@
 import { CsvError, type Options, parse } from 'csv-parse/sync';
-import readWorkbook from 'read-excel-file/node';
 import { columnNamed } from './columns';
 import { fileRefused } from './problems';
+import { workbookTables } from './workbook';
 
 /** Every row of the file, empty ones too, so that row numbers are the spreadsheet's. */
 export interface Sheet {
@@ -53,14 +53,6 @@ function csvTables(text: string): string[][][] {
     (each) => headerIndexOf(parse(text, { ...firstRows, delimiter: each })) >= 0,
   );
   return delimiter ? [parseCsv(text, delimiter)] : [];
-}
-
-async function workbookTables(bytes: Buffer): Promise<string[][][]> {
-  // Numbers stay as their digits: a long staff number would not survive as a float.
-  const sheets = await readWorkbook(bytes, { parseNumber: (digits) => digits }).catch(() => {
-    throw fileRefused('unreadable_file', 'This workbook cannot be read. Save it as XLSX or "CSV UTF-8".');
-  });
-  return sheets.map(({ data }) => data.map((cells) => cells.map((cell) => String(cell ?? ''))));
 }
 
 /** Reads a CSV file, or the first sheet of a workbook that has the header. */
