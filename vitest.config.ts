@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
-import { postgresPrograms } from './server/src/testing/postgres-programs';
+import { postgresPrograms } from './server/src/testing/postgres-programs.ts';
 
 const resolve = { alias: { '@/': fileURLToPath(new URL('mobile/', import.meta.url)) } };
 const timeouts = { testTimeout: 60_000, hookTimeout: 60_000 };

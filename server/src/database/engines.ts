@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, type SqliteDatabase, SqliteDialect } from 'kysely';
 import pg from 'pg';
 import type { Db, Tables } from './tables';
 
@@ -21,7 +21,7 @@ const CONNECT_WITHIN_MS = 30_000;
 /** A server that freezes while it holds the lock is cut off, so that the others can go on. */
 const TAKE_WRITE_LOCK = `select pg_advisory_xact_lock(${WRITE_LOCK_KEY}), set_config('idle_in_transaction_session_timeout', '60s', true)`;
 
-function connectSqlite(file: string): Db {
+function openSqlite(file: string): SqliteDatabase {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
@@ -37,10 +37,12 @@ function connectSqlite(file: string): Db {
     }
     return statement;
   };
-  return new Kysely<Tables>({
-    dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }),
-  });
+  return { prepare, close: () => connection.close() };
 }
+
+/** Opened at its first query, because Kysely never closes a connection that it has not used. */
+const connectSqlite = (file: string): Db =>
+  new Kysely<Tables>({ dialect: new SqliteDialect({ database: async () => openSqlite(file) }) });
 
 export function sqliteEngine(file: string): Engine {
   const writer = connectSqlite(file);
