@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { toInstant } from '@workforce/core/dates';
 import { PHOTO_SIZES, type PhotoSize } from '@workforce/core/media';
 import type { Db } from '../database/tables';
+import { approvesFormWith } from '../forms/photo-access';
 import type { Context } from '../http/api';
 import { againstRules, notFound, Refused } from '../http/refusal';
 import { requireSight } from '../people/access';
@@ -43,9 +44,14 @@ export async function storePhoto(
 
 export async function loadPhoto(context: Context, id: string, size: PhotoSize): Promise<Buffer> {
   const { db } = context;
-  const media = await db.selectFrom('media').select('userId').where('id', '=', id).executeTakeFirst();
+  const media = await db
+    .selectFrom('media')
+    .select(['id', 'userId', 'purpose'])
+    .where('id', '=', id)
+    .executeTakeFirst();
   if (!media) throw notFound('photo');
-  await requireSight(context, media.userId);
+  const isApprover = media.purpose === 'form' && (await approvesFormWith(db, context.actor.id, media));
+  if (!isApprover) await requireSight(context, media.userId);
   const picture = await db
     .selectFrom('pictures')
     .select('jpeg')

@@ -32,7 +32,7 @@ export function GridRow({ selfies, picked, onToggle }: Props): ReactElement {
               style={[styles.cell, checked && styles.checked]}
             >
               <Inline gap="xs">
-                <Text weight="semibold" numberOfLines={1} style={styles.grow}>
+                <Text weight="semibold" style={styles.grow}>
                   {isolate(selfie.person.name)}
                 </Text>
                 <Icon
