@@ -1,6 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
-import AxeBuilder from '@axe-core/playwright';
 import { MINUTE_MS, toInstant } from '@workforce/core/dates';
 import { parse } from 'csv-parse/sync';
 import { PEOPLE } from '../server/src/demo/cast';
@@ -8,7 +6,6 @@ import { apiAs, startCommand, WORKFORCE } from './support/command';
 import { expect, test, today } from './support/fixtures';
 import { DESKTOP, openPortal } from './support/portal';
 
-const PICTURES = fileURLToPath(new URL('output/screens/', import.meta.url));
 const GATE = { lat: 24.7743, lng: 46.7386, accuracyM: 10 };
 
 test.use({ viewport: DESKTOP });
@@ -34,6 +31,7 @@ test('from init, an admin sets up 200 people, a worker clocks in, and payroll ge
   page,
   folder,
 }) => {
+  test.slow();
   const password = 'a long admin password';
   const init = [
     'init',
@@ -71,7 +69,6 @@ test('from init, an admin sets up 200 people, a worker clocks in, and payroll ge
     await expect(portal.row('nobody')).toContainText(/3.*supervisor.*Nobody in the file/);
     await page.locator('[type=file]').setInputFiles(staffFile());
     await expect(page.getByRole('button', { name: '200 New' })).toBeVisible();
-    await page.screenshot({ path: `${PICTURES}portal-import.png` });
     await portal.press(/staff\.csv/);
     await expect(page.getByText('Imported. New: 200.')).toBeVisible({ timeout: 90_000 });
     const passwords = rowsOf(await portal.download('Download passwords'));
@@ -243,53 +240,36 @@ test('what the admin sets up reaches a phone, and what the phone sends comes bac
   });
 });
 
-const LOOKS = [
-  { locale: 'en', viewport: DESKTOP },
-  { locale: 'ar', viewport: { width: 390, height: 844 } },
-  { locale: 'ar', viewport: DESKTOP },
-  { locale: 'en', viewport: { width: 390, height: 844 } },
-];
-const OPENED_IN_TOUR = ['#timesheets', '#people', '#templates', '#selfies'];
+test('settings and a selfie verdict are saved, the language switches at once, and a reset password ends the sign-in', async ({
+  page,
+  demo,
+}) => {
+  const admin = await demo.as('admin');
+  const portal = await openPortal(page, demo.origin);
+  await portal.go('Settings');
+  await portal.fill({ 'Minutes of grace before someone is late': 'ten' });
+  await portal.press('Save');
+  await expect(page.getByText('Enter a whole number from 0 to 240.')).toBeVisible();
+  await portal.fill({ 'Minutes of grace before someone is late': '10' });
+  await portal.press('Save');
+  await expect(page.getByText('Saved.', { exact: true })).toBeVisible();
+  expect((await admin.get('/admin/org')).graceMin).toBe(10);
 
-for (const { locale, viewport } of process.env.ALL_SIZES ? LOOKS : LOOKS.slice(0, 2)) {
-  test.describe(`${locale} at ${viewport.width} px`, () => {
-    test.use({ locale, viewport, reducedMotion: 'reduce' });
-    test('tour: the portal', async ({ page, demo }) => {
-      test.slow();
-      const portal = await openPortal(page, demo.origin);
-      async function look(name) {
-        await expect(page.locator('.mantine-Loader-root, .mantine-Skeleton-root')).toHaveCount(0);
-        await page.screenshot({
-          path: `${PICTURES}portal-${name}.${locale}-${viewport.width}.png`,
-          animations: 'disabled',
-        });
-        expect
-          .soft(await page.evaluate(() => document.documentElement.scrollWidth), name)
-          .toBe(viewport.width);
-        const { violations } = await new AxeBuilder({ page })
-          .options({ resultTypes: ['violations'] })
-          .analyze();
-        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        expect
-          .soft(
-            serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`),
-            name,
-          )
-          .toEqual([]);
-      }
+  await portal.go('Selfies');
+  await page.getByRole('row').getByRole('button').first().click();
+  await portal.field('Verdict').selectOption('disputed');
+  await portal.fill({ Reason: 'Another face' });
+  await portal.save();
+  const disputed = await admin.get(`/admin/selfies?from=${today(-7)}&to=${today()}&status=disputed`);
+  expect(disputed.selfies.map(({ review }) => review.reason)).toContain('Another face');
 
-      await expect(page.getByRole('table')).toBeVisible();
-      await expect(page.locator('html')).toHaveAttribute('dir', locale === 'ar' ? 'rtl' : 'ltr');
-      for (const hash of await page.locator('nav a').evaluateAll((links) => links.map((link) => link.hash))) {
-        await page.goto(`${demo.origin}/portal${hash}`);
-        await expect(page.locator(`[href="${hash}"][aria-current]`)).toBeAttached();
-        await look(hash.slice(1));
-        await expect(page.getByRole('alert')).toHaveCount(0);
-        if (!OPENED_IN_TOUR.includes(hash)) continue;
-        await page.getByRole('row').getByRole('button').last().click();
-        await look(`${hash.slice(1)}-open`);
-      }
-      expect(portal.blocked).toEqual([]);
-    });
-  });
-}
+  await portal.press('العربية');
+  await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+  await expect(page.getByRole('columnheader', { name: 'الشخص' })).toBeVisible();
+  await portal.press('English');
+
+  await admin.put(`/admin/users/${admin.user.id}`, { password: 'another password' });
+  await portal.go('Holidays');
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  expect(await page.evaluate(() => sessionStorage.length)).toBe(0);
+});

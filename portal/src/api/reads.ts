@@ -59,14 +59,16 @@ export function useNameOf(): (userId: string | null) => string {
 export function useEveryone<Row extends SheetPerson>(
   path: string,
   query: object = {},
-): UseQueryResult<Row[]> {
-  return useQuery({
+): UseQueryResult<Row[]> & { peopleSoFar: number } {
+  const [peopleSoFar, setPeopleSoFar] = useState(0);
+  const read = useQuery({
     queryKey: [path, query],
     refetchOnWindowFocus: false,
     async queryFn({ signal }) {
       const rows: Row[] = [];
       for (let after: string | null = ''; after !== null;) {
         signal.throwIfAborted();
+        setPeopleSoFar(rows.length);
         const page: PeoplePage<Row> = await send('GET', withQuery(path, { ...query, after }));
         rows.push(...page.rows);
         after = page.next;
@@ -75,4 +77,5 @@ export function useEveryone<Row extends SheetPerson>(
       return rows.sort((a, b) => compare(a.name, b.name));
     },
   });
+  return { ...read, peopleSoFar };
 }

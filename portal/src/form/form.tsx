@@ -74,16 +74,18 @@ export function Form<Values extends object>(props: FormProps<Values>): ReactNode
           errors={form.errors}
           onChange={form.setFieldValue}
         />
-        {saving.error && !fieldAtFault(saving.error) && (
-          <Notice tone="bad">{problemText(saving.error)}</Notice>
-        )}
-        {saving.isSuccess && !dirty && savedText && <Notice tone="good">{savedText}</Notice>}
-        <Group justify="space-between">
-          <Button type="submit" miw={140} loading={saving.isPending}>
-            {action ?? i18n._('Save')}
-          </Button>
-          {otherActions}
-        </Group>
+        <Stack gap="xs" className="form-actions">
+          {saving.error && !fieldAtFault(saving.error) && (
+            <Notice tone="bad">{problemText(saving.error)}</Notice>
+          )}
+          {saving.isSuccess && !dirty && savedText && <Notice tone="good">{savedText}</Notice>}
+          <Group justify="space-between">
+            <Button type="submit" miw={140} loading={saving.isPending}>
+              {action ?? i18n._('Save')}
+            </Button>
+            {otherActions}
+          </Group>
+        </Stack>
       </Stack>
     </form>
   );

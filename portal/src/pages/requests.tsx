@@ -100,7 +100,7 @@ export function RequestsPage(): ReactNode {
               [i18n._('Person'), ({ request }) => request.userName],
               [i18n._('Request'), ({ request }) => requestLabels()[request.kind]],
               [i18n._('Subject'), ({ request }) => subjectOf(request)],
-              [i18n._('Sent'), ({ request }) => formatMoment(request.createdAt, timezone)],
+              [i18n._('Time'), ({ request }) => formatMoment(request.createdAt, timezone)],
             ]}
           />
         )}

@@ -85,7 +85,6 @@ body {
 }
 .table-card {
   overflow-x: auto;
-  font-variant-numeric: tabular-nums;
 }
 .table-card th {
   height: 44px;
@@ -111,7 +110,16 @@ body {
   font-weight: 700;
   overflow-wrap: anywhere;
 }
+.mantine-Drawer-content .form-actions {
+  position: sticky;
+  bottom: 0;
+  z-index: 3;
+  padding-block: 10px;
+  background: var(--card);
+}
 .mantine-Drawer-content {
+  /* A focused field stays clear of the title and the buttons. */
+  scroll-padding-block: 80px 100px;
   border-radius: 0;
 }
 .mantine-InputWrapper-label,

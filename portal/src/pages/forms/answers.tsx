@@ -34,7 +34,7 @@ function statusTag({ status, approval }: AssignedForm): ReactNode {
   if (status !== 'submitted') return <Tag>{i18n._('To do')}</Tag>;
   if (approval === 'rejected') return <Tag tone="bad">{i18n._('Rejected')}</Tag>;
   if (approval === 'pending') return <Tag tone="pending">{i18n._('Awaiting approval')}</Tag>;
-  return <Tag tone="good">{approval === 'approved' ? i18n._('Approved') : i18n._('Submitted')}</Tag>;
+  return <Tag tone="good">{approval === 'approved' ? i18n._('Approved') : i18n._('Answered')}</Tag>;
 }
 
 export function AnswersPage(): ReactNode {
@@ -57,7 +57,7 @@ export function AnswersPage(): ReactNode {
     getNextPageParam: ({ nextOffset }) => nextOffset,
   });
   const all = { value: '', label: i18n._('All') };
-  const statuses = optionsFrom({ todo: i18n._('To do'), submitted: i18n._('Submitted') });
+  const statuses = optionsFrom({ todo: i18n._('To do'), submitted: i18n._('Answered') });
   const assignButton = (
     <Button disabled={templates.length === 0} onClick={() => setAssigning(true)}>
       {i18n._('Assign a form')}
