@@ -1,6 +1,7 @@
 import { addDays, weekOf } from '@workforce/core/dates';
 import { PEOPLE } from '../server/src/demo/cast';
 import { expect, test, today } from './support/fixtures';
+import { phoneIn } from './support/phone';
 import { tour } from './support/tour';
 
 /** A Monday in June of next year or the one after, which the sample leaves free. */
@@ -21,6 +22,8 @@ async function requestOnServer(demo) {
 
 async function fillLeave(phone, days) {
   await phone.tap('New request');
+  // Typing into a sheet that is still rising makes the browser scroll it out of place.
+  await phone.field('Reason').click();
   await phone.field('Start date').fill(MONDAY);
   await phone.field('End date').fill(addDays(MONDAY, days - 1));
 }
@@ -35,12 +38,10 @@ async function openLastWorkedDay(phone) {
     .click();
 }
 
-async function switchTo(phone, username) {
-  await phone.tab('Profile');
-  await phone.tap('Sign out');
-  await expect(phone.button('Go back')).toBeVisible();
-  await phone.tap('Sign out');
-  await phone.signIn(username);
+/** Reconnecting polls at once. */
+async function pollNow(context) {
+  await context.setOffline(true);
+  await context.setOffline(false);
 }
 
 const openRow = (phone, text) => phone.role('button', text).last().click();
@@ -66,10 +67,16 @@ test('check 5: with 2 days of annual leave left, a request for 3 is refused', as
 test('check 6: after level 1 approves, the request is pending and level 2’s count rises by 1', async ({
   phone,
   demo,
+  browser,
 }) => {
   const request = await requestOnServer(demo);
-  const manager = await demo.as('manager');
-  const before = (await manager.get('/pulse')).counts.approvals;
+  const before = (await (await demo.as('manager')).get('/approvals')).pending.length;
+  const managersPage = await browser.newPage();
+  await managersPage.goto(`${demo.origin}/app/`);
+  const manager = phoneIn(managersPage);
+  await manager.signIn('manager');
+  await expect(manager.button(`Approvals · ${before}`)).toBeVisible();
+
   await phone.signIn('supervisor');
   await phone.tile('Approvals');
   await phone.tab('Leave');
@@ -78,8 +85,10 @@ test('check 6: after level 1 approves, the request is pending and level 2’s co
   await expect.poll(async () => (await request.read()).steps[0].decision).toBe('approved');
   expect((await request.read()).status).toBe('pending');
 
-  await switchTo(phone, 'manager');
-  await expect(phone.button(`Approvals · ${before + 1}`)).toBeVisible();
+  await pollNow(managersPage.context());
+  await expect(manager.text(`${before + 1} requests await you`)).toBeVisible();
+  await expect(manager.button(`Approvals · ${before + 1}`)).toBeVisible();
+  await managersPage.close();
 });
 
 test('check 7: Reject needs a comment and the unlock', async ({ phone, demo }) => {
@@ -145,22 +154,21 @@ test('a correction is requested from its day, and its open timeline follows the 
     decision: 'approved',
     comment: 'Seen on the log',
   });
-  // Reconnecting polls at once.
-  await context.setOffline(true);
-  await context.setOffline(false);
+  await pollNow(context);
   await expect(phone.text('Seen on the log')).toBeVisible();
   await phone.tap('Close');
   await expect(phone.text('Replaced by a correction')).toBeVisible();
 });
 
 tour('leave and requests', async ({ phone, look }) => {
-  await phone.signIn('employee');
+  await phone.signIn('supervisor');
   await phone.tile('Leave');
+  await expect(phone.button('New request')).toBeVisible();
   await look('leave');
   await fillLeave(phone, 3);
   await look('leave-form');
   await phone.tap('Send request');
-  await openRow(phone, /Layla Haddad/);
+  await openRow(phone, /Khalid Mansour/);
   await look('leave-timeline');
   await phone.tap('Cancel request');
   await phone.tap('Yes, cancel it');
@@ -177,10 +185,9 @@ tour('leave and requests', async ({ phone, look }) => {
   await phone.tap('New request');
   await phone.field('Title').fill('New safety boots');
   await phone.tap('Send request');
-  await expect(phone.role('button', /New safety boots.*Layla/)).toBeVisible();
+  await expect(phone.role('button', /New safety boots.*Khalid/)).toBeVisible();
   await look('requests');
 
-  await switchTo(phone, 'supervisor');
   await phone.tile('Approvals');
   await look('approvals');
   await phone.tab('Corrections');
