@@ -8,5 +8,7 @@ module.exports = () =>
     bundle: true,
     platform: 'node',
     external: [...Object.keys(require('../../package.json').dependencies), 'pg-native'],
+    // CommonJS has no import.meta, and the portal finds its files through it.
+    define: { 'import.meta.url': JSON.stringify(require('node:url').pathToFileURL(__filename).href) },
     logLevel: 'error',
   });
