@@ -111,3 +111,29 @@ test('an upload that nothing used is cleared after 30 days', async () => {
   expect(await statusesAfter(29)).toEqual([200, 200]);
   expect(await statusesAfter(31)).toEqual([200, 404]);
 });
+
+test('an approver outside the line sees a submitted form’s photo, but never a selfie', async () => {
+  const { server, worker, stranger } = await start();
+  await server.configure('approval-chains', {
+    kind: 'form',
+    levels: [{ level: 1, approverId: stranger.id }],
+  });
+  const values = { scene: (await upload(worker)).id, face: (await upload(worker)).id };
+  const fields = Object.keys(values).map((key) => ({
+    key,
+    label_en: key,
+    label_ar: key,
+    type: 'photo',
+    required: true,
+  }));
+  const template = await server.configure('form-templates', { title: 'Incident', fields });
+  const assigned = await server.admin.post('/admin/form-assignments', {
+    templateId: template.id,
+    userIds: [worker.id],
+  });
+  await worker.punch('in', { selfieFileId: values.face });
+  const statusOf = async (id) => (await stranger.get(`/media/${id}`)).status;
+  expect(await statusOf(values.scene)).toBe(403);
+  await worker.post(`/forms/${assigned.body.created[0].id}/submit`, { templateVersion: 1, values });
+  expect([await statusOf(values.scene), await statusOf(values.face)]).toEqual([200, 403]);
+});
