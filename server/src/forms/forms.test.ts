@@ -79,7 +79,7 @@ test('an edit reaches forms still to do, and leaves answers beside their own que
 });
 
 test('a named approver outside the line reads the answers once they are submitted, and decides', async () => {
-  const { server, stranger, supervisor, id, values, submit, mine } = await withForm();
+  const { server, worker, stranger, supervisor, id, values, submit, mine } = await withForm();
   await server.configure('approval-chains', {
     kind: 'form',
     levels: [{ level: 1, approverId: stranger.id }],
@@ -91,6 +91,9 @@ test('a named approver outside the line reads the answers once they are submitte
 
   expect((await stranger.get(`/forms/${id}`)).body.assignments).toMatchObject([{ values }]);
   expect((await colleague.get(`/forms/${id}`)).code).toBe('forbidden');
+  const [unrelated] = await uploadPhotos(server, worker, 1);
+  expect((await stranger.get(`/media/${values.exit}`)).status).toBe(200);
+  expect((await stranger.get(`/media/${unrelated}`)).code).toBe('forbidden');
   const [step] = (await stranger.get('/approvals')).body.pending;
   await stranger.post(`/approvals/${step.id}/decision`, { decision: 'approved' });
   expect((await mine()).assignments).toMatchObject([{ approval: 'approved' }]);
