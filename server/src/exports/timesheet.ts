@@ -4,6 +4,7 @@ import { type DateRange, lengthInDays, widenRange } from '@workforce/core/dates'
 import type { User } from '@workforce/core/organisation';
 import { syncDelayMin } from '@workforce/core/punch';
 import { CONTEXT_DAYS } from '@workforce/core/stays';
+import { bearsOnPay } from '@workforce/core/timesheet';
 import { loadTimelines } from '../attendance/timelines';
 import type { Context } from '../http/api';
 import { type Cell, wallClock } from './csv';
@@ -41,8 +42,6 @@ const COLUMNS: Record<string, (day: AttendanceDay, person: Employee, zone: strin
 export const TIMESHEET_HEADER = Object.keys(COLUMNS);
 
 const cellMakers = Object.values(COLUMNS);
-
-const bearsOnPay = (day: AttendanceDay): boolean => day.punches.length > 0 || day.plan.leave !== null;
 
 /** A row for each person and day. Someone disabled is there only for a range in which they worked or had leave. */
 export async function* timesheetPages(

@@ -104,7 +104,7 @@ test('every problem is named by row and column, and nothing is stored', async ()
     ['h,???? ???,,,', 'name', 'damaged_text'],
     ['1.23457E+11,Long,,,', 'username', 'damaged_text'],
     ['i,I,,,,stray', null, 'extra_cell'],
-    ['j,J\0,,,', 'name', 'invalid_value'],
+    ['j,J\0,,,', 'name', 'damaged_text'],
     [`k,${'K'.repeat(121)},,,`, 'name', 'too_long'],
   ];
   const { body } = await send([HEADER, ...rows.map(([text]) => text)].join('\n'));

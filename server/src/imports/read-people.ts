@@ -26,7 +26,7 @@ type Columns = readonly (ImportColumn | undefined)[];
 /** Direction marks and zero-width spaces come along when Arabic text is pasted, and nobody can type them. */
 const INVISIBLE = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 /** What a spreadsheet leaves of letters that its encoding lacks, of a long number, and of a broken formula. */
-const DAMAGED = /\?\?|\ufffd|^\d\.\d+E\+?\d+$|^#(N\/A|[A-Z/0]+[!?])$/;
+const DAMAGED = /\?\?|\ufffd|\p{Cc}|^\d\.\d+E\+?\d+$|^#(N\/A|[A-Z/0]+[!?])$/u;
 
 const tidy = (cell: string): string => cell.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
 
