@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, type SqliteDatabase, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, type SqliteDatabase, SqliteDialect, type SqliteStatement } from 'kysely';
 import pg from 'pg';
 import type { Db, Tables } from './tables';
 
@@ -21,18 +21,40 @@ const CONNECT_WITHIN_MS = 30_000;
 /** A server that freezes while it holds the lock is cut off, so that the others can go on. */
 const TAKE_WRITE_LOCK = `select pg_advisory_xact_lock(${WRITE_LOCK_KEY}), set_config('idle_in_transaction_session_timeout', '60s', true)`;
 
+/** The driver builds each row's object key by key in native code, which is slower than copying a blank one. */
+function withFastRows(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values: unknown): object {
+    const row = { ...blank };
+    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+    return row;
+  }
+  statement.raw();
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
+}
+
 function openSqlite(file: string): SqliteDatabase {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   // Kysely prepares each query afresh, which costs more than running most of ours.
-  const statements = new Map<string, Sqlite.Statement>();
-  const prepare = (sql: string): Sqlite.Statement => {
+  const statements = new Map<string, SqliteStatement>();
+  const prepare = (sql: string): SqliteStatement => {
     let statement = statements.get(sql);
     if (!statement) {
-      if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
-      statement = connection.prepare(sql);
+      // A cached `select *` would keep the columns that its table used to have.
+      if (statements.size >= MAX_CACHED_STATEMENTS || /^\s*(alter|drop) /i.test(sql)) statements.clear();
+      statement = withFastRows(connection.prepare(sql));
       statements.set(sql, statement);
     }
     return statement;
