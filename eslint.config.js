@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'formats/**'];
 const WORKSPACES = ['mobile', 'server', 'portal'];
 
 const NOT_IN_HERMES = 'Hermes lacks this, and only a phone would show the crash.';

@@ -9,7 +9,7 @@ const timeouts = { testTimeout: 60_000, hookTimeout: 60_000 };
 const sqlite = {
   resolve,
   // Screen tests end in .tsx, and run under Jest's iOS and Android presets.
-  test: { ...timeouts, name: 'sqlite', include: ['{core,server,mobile,portal}/**/*.test.ts'] },
+  test: { ...timeouts, name: 'sqlite', include: ['{core,server,mobile,portal,formats}/**/*.test.ts'] },
 };
 const postgres = {
   resolve,

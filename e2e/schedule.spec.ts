@@ -23,8 +23,6 @@ async function fillAssignment(phone, page, shiftName) {
 
 /** With a finger, as on a phone. */
 async function swipe(page, fromX, toX) {
-  // Chromium would take a swipe to the right as its own Back.
-  await page.addStyleTag({ content: 'html, body { overscroll-behavior-x: none }' });
   const devTools = await page.context().newCDPSession(page);
   const touch = (type, touchPoints) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', [{ x: fromX, y: 400 }]);

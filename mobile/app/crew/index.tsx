@@ -15,7 +15,7 @@ import { attendancePath } from '@/hooks/api/attendance';
 import { useReads } from '@/hooks/api/reads';
 import { useToday } from '@/hooks/auth/use-account';
 import { formatNumber } from '@/utils/format';
-import { matchingName } from '@/utils/name-search';
+import { matchingName } from '@workforce/core/name-search';
 import { CrewMap } from './_components/crew-map';
 import { MemberRow } from './_components/member-row';
 import { PunchBar } from './_components/punch-bar';

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { CheckRow } from '@/components/ui/check-row';
 import { Caption } from '@/components/ui/text';
 import { formatNumber } from '@/utils/format';
-import { matchingName } from '@/utils/name-search';
+import { matchingName } from '@workforce/core/name-search';
 import { FieldFrame, type FieldProps, useField } from './field';
 import { Input } from './text-field';
 

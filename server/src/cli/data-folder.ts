@@ -1,4 +1,4 @@
-import { chmodSync, existsSync, mkdirSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { type Database, openDatabase } from '../database/database';
 import { postgresEngine, sqliteEngine } from '../database/engines';
@@ -12,7 +12,8 @@ export const sqliteFileIn = (folder: string): string => join(folder, 'workforce.
 
 export function makePrivateFolder(folder: string): void {
   mkdirSync(folder, { recursive: true });
-  chmodSync(folder, 0o700);
+  // A folder that holds other things, such as /tmp, is not ours to close. Our own files are private in any case.
+  if (readdirSync(folder).length === 0) chmodSync(folder, 0o700);
 }
 
 /** Opens the folder's SQLite file, or PostgreSQL where an address is given. Makes what is missing. */

@@ -33,6 +33,8 @@ export const peopleFeature: Feature = {
         ['receipts', 'userId', 'records that they sent'],
         ['formAssignments', 'userId', 'assigned forms'],
         ['visits', 'engineerId', 'visits'],
+        ['replacedEntries', 'userId', 'scheduled days'],
+        ['media', 'userId', 'photos'],
         ['auditEntries', 'actorId', 'audit entries'],
       ],
       async remove({ db }, user) {

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useToday } from '@/hooks/auth/use-account';
 import { isolate, joinFacts } from '@/utils/format';
-import { matchingName } from '@/utils/name-search';
+import { matchingName } from '@workforce/core/name-search';
 import type { Place } from '../place';
 import { spokenLook, usePlanLook } from '../plan-look';
 import { type Team, useTeam } from '../use-team';
