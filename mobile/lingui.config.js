@@ -8,13 +8,8 @@ module.exports = {
   catalogsMergePath: '<rootDir>/locales/compiled/{locale}',
   catalogs: [
     {
-      path: '<rootDir>/locales/{name}/{locale}',
-      include: ['<rootDir>/app/{name}/'],
-      exclude: ['**/*.test.*'],
-    },
-    {
-      path: '<rootDir>/locales/common/{locale}',
-      include: ['components', 'device', 'hooks', 'utils'].map((folder) => `<rootDir>/${folder}`),
+      path: '<rootDir>/locales/{locale}',
+      include: ['app', 'components', 'device', 'hooks', 'utils'].map((folder) => `<rootDir>/${folder}`),
       exclude: ['**/*.test.*'],
     },
   ],

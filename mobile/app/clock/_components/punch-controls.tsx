@@ -22,14 +22,15 @@ export function PunchButton({
     const label = selfie.busy ? i18n._('Taking your selfie…') : i18n._('Finding your location…');
     return <Button busy variant={variant} label={label} onPress={onPress} />;
   }
-  if (progress.phase === 'done') {
+  // If the server has already rejected the punch, the state is as it was and there is nothing to confirm.
+  if (progress.phase === 'done' && progress.request.kind !== kind) {
     const label = progress.request.kind === 'in' ? i18n._('Clocked in') : i18n._('Clocked out');
     return <Button disabled variant={variant} icon="checkmark-circle" label={label} onPress={onPress} />;
   }
   return kind === 'in' ? (
-    <Button variant={variant} icon="log-in-outline" label={i18n._('Clock in')} onPress={onPress} />
+    <Button variant={variant} disabled={progress.phase === 'done'} icon="log-in-outline" label={i18n._('Clock in')} onPress={onPress} />
   ) : (
-    <Button variant={variant} icon="log-out-outline" label={i18n._('Clock out')} onPress={onPress} />
+    <Button variant={variant} disabled={progress.phase === 'done'} icon="log-out-outline" label={i18n._('Clock out')} onPress={onPress} />
   );
 }
 
