@@ -25,7 +25,10 @@ await seedSample(database, now);
 const app = await buildApp({ database, clock: () => now });
 const { tokens, get } = await signIn(app, 'employee');
 const phone = await simulatedPhone({ transport: fakeNetwork(app), userId: PEOPLE.employee.id, tokens });
-const photo = async () => ({ id: randomUUID(), base64: (await plainPicture().jpeg().toBuffer()).toString('base64') });
+const photo = async () => ({
+  id: randomUUID(),
+  base64: (await plainPicture().jpeg().toBuffer()).toString('base64'),
+});
 const { lat, lng } = SITES.northGate;
 
 await phone.account.reads.fetch('/config');
@@ -34,12 +37,18 @@ await phone.punch({ kind: 'out', at: '2027-01-06T05:30:00Z', lat: 0, lng: 0 });
 await phone.account.drainer.drain();
 const selfie = await photo();
 await phone.punch({ kind: 'out', at: '2027-01-06T06:00:00Z', lat, lng });
-await phone.punch({ kind: 'in', at: '2027-01-06T07:00:00Z', lat, lng, selfieFileId: selfie.id }, { photos: [selfie] });
+await phone.punch(
+  { kind: 'in', at: '2027-01-06T07:00:00Z', lat, lng, selfieFileId: selfie.id },
+  { photos: [selfie] },
+);
 await phone.account.drafts.save('example', { value: { area: 'Lobby' }, photos: [await photo()] });
 const { summary } = await get(`/attendance?${RANGE}`);
 await database.close();
 
 const server = new Sqlite(sqliteFileIn(folder));
-writeFileSync(join(target, 'expected.json'), `${JSON.stringify({ now, summary, rows: rowCounts(server) }, null, 2)}\n`);
+writeFileSync(
+  join(target, 'expected.json'),
+  `${JSON.stringify({ now, summary, rows: rowCounts(server) }, null, 2)}\n`,
+);
 writeFileSync(join(target, 'server.sqlite.gz'), gzipSync(server.serialize()));
 writeFileSync(join(target, 'phone.sqlite.gz'), gzipSync(phone.sqlite.serialize()));

@@ -16,18 +16,38 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-export const toInstant = (ms: number): Instant => new Date(ms).toISOString();
-
 export const wholeMinutes = (ms: number): number => Math.floor(ms / MINUTE_MS);
 
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
+const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
+
+// A month's timesheet names the same few dates millions of times.
+const datesByDay = new Map<number, IsoDate>();
+const MAX_CACHED_DATES = 5000;
 
 export function utcDateOf(ms: number): IsoDate {
-  const moment = new Date(ms);
-  return `${moment.getUTCFullYear()}-${twoDigits(moment.getUTCMonth() + 1)}-${twoDigits(moment.getUTCDate())}`;
+  const day = Math.floor(ms / DAY_MS);
+  let date = datesByDay.get(day);
+  if (date === undefined) {
+    const moment = new Date(ms);
+    date = `${moment.getUTCFullYear()}-${twoDigits(moment.getUTCMonth() + 1)}-${twoDigits(moment.getUTCDate())}`;
+    if (datesByDay.size >= MAX_CACHED_DATES) datesByDay.clear();
+    datesByDay.set(day, date);
+  }
+  return date;
 }
 
-export const utcTimeOf = (ms: number): ClockTime => toInstant(ms).slice(11, 16);
+const sinceMidnight = (ms: number): number => Math.floor(ms) - Math.floor(ms / DAY_MS) * DAY_MS;
+
+export function utcTimeOf(ms: number): ClockTime {
+  const minutes = wholeMinutes(sinceMidnight(ms));
+  return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+}
+
+/** The same text as `toISOString`, which is several times slower. */
+export function toInstant(ms: number): Instant {
+  const digits = String(100_000 + (sinceMidnight(ms) % MINUTE_MS));
+  return `${utcDateOf(ms)}T${utcTimeOf(ms)}:${digits.slice(1, 3)}.${digits.slice(3)}Z`;
+}
 
 export const minutesIntoDay = (time: ClockTime): number =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
@@ -42,7 +62,10 @@ export const lengthInDays = ({ from, to }: DateRange): number =>
 
 export function datesIn(range: DateRange): IsoDate[] {
   const first = Date.parse(range.from);
-  return Array.from({ length: lengthInDays(range) }, (_, index) => utcDateOf(first + index * DAY_MS));
+  const last = Date.parse(range.to);
+  const dates = [];
+  for (let ms = first; ms <= last; ms += DAY_MS) dates.push(utcDateOf(ms));
+  return dates;
 }
 
 export const rangeHolds = ({ from, to }: DateRange, date: IsoDate): boolean => from <= date && date <= to;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { monthOf, monthsIn, weekOf } from './dates';
+import { monthOf, monthsIn, toInstant, weekOf } from './dates';
 import { dateInZone, isTimeZone, momentInZone, timeInZone } from './zone';
 
 test('a midnight that Cairo skips moves forward', () => {
@@ -44,4 +44,12 @@ test('weeks and months cross the new year', () => {
     '2026-12-01',
     '2027-01-01',
   ]);
+});
+
+test('instants are spelled as toISOString spells them', () => {
+  const moments = fc.integer({ min: Date.UTC(1968, 0), max: Date.UTC(3001, 0) });
+  fc.assert(
+    fc.property(moments, (ms) => toInstant(ms) === new Date(ms).toISOString()),
+    { seed: 1, numRuns: 2000 },
+  );
 });

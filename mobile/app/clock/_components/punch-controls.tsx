@@ -28,9 +28,21 @@ export function PunchButton({
     return <Button disabled variant={variant} icon="checkmark-circle" label={label} onPress={onPress} />;
   }
   return kind === 'in' ? (
-    <Button variant={variant} disabled={progress.phase === 'done'} icon="log-in-outline" label={i18n._('Clock in')} onPress={onPress} />
+    <Button
+      variant={variant}
+      disabled={progress.phase === 'done'}
+      icon="log-in-outline"
+      label={i18n._('Clock in')}
+      onPress={onPress}
+    />
   ) : (
-    <Button variant={variant} disabled={progress.phase === 'done'} icon="log-out-outline" label={i18n._('Clock out')} onPress={onPress} />
+    <Button
+      variant={variant}
+      disabled={progress.phase === 'done'}
+      icon="log-out-outline"
+      label={i18n._('Clock out')}
+      onPress={onPress}
+    />
   );
 }
 
