@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { installIfNeeded, modifiedAt, ROOT, step } from './steps.mjs';
+import { installStep, modifiedAt, ROOT, step } from './steps.mjs';
 
 const SOURCES = ['core', 'server', 'mobile', 'portal'];
 const GENERATED = /node_modules|\.expo|\.tsbuildinfo$/;
@@ -11,7 +11,7 @@ function newestSource() {
   return Math.max(...files.filter((file) => !GENERATED.test(file)).map(modifiedAt));
 }
 
-installIfNeeded();
+if (installStep) step(...installStep);
 const isWhole = ['preview', 'portal'].every((part) => modifiedAt(`dist/${part}/index.html`));
 // The server is built last.
 if (!isWhole || modifiedAt('dist/workforce.js') < newestSource()) step('Building', 'node scripts/build.mjs');

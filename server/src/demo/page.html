@@ -147,6 +147,7 @@
         <p>
           This is a browser preview of the phone app, with stand-ins for the camera, the device unlock and
           secure storage. <a href="/app/">Open it alone</a> to use this browser’s real location and network.
+          The <a href="/portal/">admin portal</a> is on this server too.
         </p>
       </aside>
     </main>

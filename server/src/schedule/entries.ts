@@ -7,13 +7,21 @@ import { type Db, ROWS_PER_INSERT } from '../database/tables';
 import type { Setup } from '../organisation/setup';
 import type { EntryRow } from './tables';
 
-function toEntry({ start, end, breakMin, ...entry }: EntryRow, shifts: Map<string, Shift>): ScheduleEntry {
-  const shift = entry.shiftId ? shifts.get(entry.shiftId) : undefined;
-  return {
-    ...entry,
-    isOff: entry.shiftId === null,
-    shift: shift && start && end ? { ...shift, start, end, breakMin: breakMin ?? 0 } : null,
-  };
+function toEntry(row: EntryRow, shifts: Map<string, Shift>): ScheduleEntry {
+  const { id, userId, date, shiftId, assignedBy, assignedAt, start, end, breakMin } = row;
+  const named = shiftId ? shifts.get(shiftId) : undefined;
+  const shift =
+    named && start && end
+      ? {
+          id: named.id,
+          name: named.name,
+          colourIndex: named.colourIndex,
+          start,
+          end,
+          breakMin: breakMin ?? 0,
+        }
+      : null;
+  return { id, userId, date, shiftId, assignedBy, assignedAt, isOff: shiftId === null, shift };
 }
 
 export async function loadEntries(
