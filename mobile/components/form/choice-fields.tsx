@@ -1,11 +1,12 @@
 import { i18n } from '@lingui/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { CheckRow } from '@/components/ui/check-row';
 import { type Option, Segmented } from '@/components/ui/choices';
 import { Icon } from '@/components/ui/icon';
+import { useCoverSheet } from '@/components/ui/sheet';
 import { Text, typeStyle } from '@/components/ui/text';
 import { colours, radii, space } from '@/constants/theme';
 import { alignToStart } from '@/device/direction';
@@ -18,6 +19,8 @@ type ChoiceProps<Values extends FieldValues> = FieldProps<Values, string> & { op
 /** One of many, from a dropdown. */
 export function SelectField<Values extends FieldValues>(props: ChoiceProps<Values>): ReactElement {
   const { value, onChange, frame } = useField(props);
+  const [isOpen, setOpen] = useState(false);
+  useCoverSheet(isOpen);
   const type = { ...typeStyle('lead', 'regular'), ...alignToStart };
   return (
     <FieldFrame {...frame}>
@@ -29,6 +32,8 @@ export function SelectField<Values extends FieldValues>(props: ChoiceProps<Value
         valueField="value"
         value={value}
         onChange={(option: Option) => onChange(option.value)}
+        onFocus={() => setOpen(true)}
+        onBlur={() => setOpen(false)}
         placeholder={i18n._('Choose')}
         search={props.options.length >= SEARCH_FROM_OPTIONS}
         searchPlaceholder={i18n._('Search')}

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { i18n } from '@lingui/core';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,14 +16,29 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+const CoverContext = createContext<((covered: boolean) => void) | null>(null);
+
+/** While something is open over the sheet that holds it, a screen reader passes that sheet by. */
+export function useCoverSheet(isOpen: boolean): void {
+  const setCovered = use(CoverContext);
+  useEffect(() => {
+    if (!isOpen) return;
+    setCovered?.(true);
+    return () => setCovered?.(false);
+  }, [isOpen, setCovered]);
+}
+
 /** Open while it is rendered. Each opening therefore starts with fresh state. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const locked = usePhoneState(({ signIn }) => signIn.locked);
+  const [covered, setCovered] = useState(false);
+  useCoverSheet(true);
   return (
     <Modal
       visible={!locked}
       aria-label={title}
+      aria-hidden={covered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -50,7 +65,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
                   </Text>
                   <IconButton icon="close" variant="secondary" label={i18n._('Close')} onPress={onClose} />
                 </Inline>
-                {children}
+                <CoverContext value={setCovered}>{children}</CoverContext>
               </Stack>
             </BottomSheetScrollView>
           </BottomSheet>
