@@ -5,6 +5,16 @@ export const space = { xs: 4, sm: 8, md: 12, gutter: 14, lg: 20, xl: 28 } as con
 export const fontSizes = { caption: 12, body: 14, lead: 16, title: 20, display: 26, hero: 30 } as const;
 export type FontSize = keyof typeof fontSizes;
 
+/** The most that the phone's text size setting enlarges each size. Text that is large already grows less. */
+export const maxTextScales: Record<FontSize, number> = {
+  caption: 2,
+  body: 2,
+  lead: 1.8,
+  title: 1.5,
+  display: 1.4,
+  hero: 1.4,
+};
+
 export type FontWeight = 'regular' | 'semibold' | 'bold';
 
 /** The least width and height of anything that can be tapped. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { fontFamily } from '@/constants/fonts';
-import { colours, type FontSize, fontSizes, type FontWeight } from '@/constants/theme';
+import { colours, type FontSize, fontSizes, type FontWeight, maxTextScales } from '@/constants/theme';
 import { alignToStart } from '@/device/direction';
 import { currentLanguage, isRightToLeft } from '@/locales/language';
 
@@ -32,6 +32,7 @@ export function Text({
   const alignment: TextStyle = centred ? { textAlign: 'center' } : alignToStart;
   return (
     <NativeText
+      maxFontSizeMultiplier={maxTextScales[size]}
       {...rest}
       style={[typeStyle(size, weight), alignment, { color: colour, lineHeight }, style]}
     />
