@@ -20,6 +20,12 @@ const GUIDANCE: Record<FixProblem, () => { title: string; detail: string }> = {
     title: i18n._('Location is switched off'),
     detail: i18n._('Turn on the phone’s location. It works with no signal.'),
   }),
+  unsupported: () => ({
+    title: i18n._('This phone cannot give its location'),
+    detail: i18n._(
+      'Turn on or update Google Play services. If the phone has none, ask your supervisor to record your punches.',
+    ),
+  }),
   weak_signal: () => ({
     title: i18n._('No accurate location found'),
     detail: i18n._('Step outside or near a window, then try again.'),
@@ -29,7 +35,7 @@ const GUIDANCE: Record<FixProblem, () => { title: string; detail: string }> = {
 export function FixNotice({ problem, onRetry }: { problem: FixProblem; onRetry: () => void }): ReactElement {
   return (
     <Notice tone="warning" icon="location" {...GUIDANCE[problem]()}>
-      {problem !== 'weak_signal' && (
+      {problem !== 'weak_signal' && problem !== 'unsupported' && (
         <Button compact label={i18n._('Open settings')} onPress={() => void openLocationSettings(problem)} />
       )}
       <Button compact variant="light" label={i18n._('Try again')} onPress={onRetry} />
