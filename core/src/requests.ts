@@ -68,6 +68,7 @@ export interface CorrectionContent {
 export interface FormContent {
   kind: 'form';
   title: string;
+  title_ar: string | null;
 }
 
 export interface OtherContent {

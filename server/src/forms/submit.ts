@@ -70,7 +70,8 @@ export async function submitForm(
     })
     .where('id', '=', id)
     .execute();
-  if (needsApproval) await startApproval(context, { kind: 'form', requestId: id, title: template.title });
+  const { title, title_ar } = template;
+  if (needsApproval) await startApproval(context, { kind: 'form', requestId: id, title, title_ar });
   await touchUsers(db, [actor.id]);
   return loadForm(db, id);
 }
