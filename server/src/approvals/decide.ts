@@ -4,7 +4,6 @@ import { type AnyRequest, type DecisionBody, lacksComment } from '@workforce/cor
 import { applyCorrection } from '../corrections/apply';
 import { againstRules, forbidden, notFound, Refused } from '../http/refusal';
 import { type Acting, alreadyClosed, closeRequest } from './engine';
-import { isOnlyAdmin } from './pending';
 import { loadRequest } from './queries';
 import { loadStepRows, touchParties } from './routing';
 import type { StepRow } from './tables';
@@ -13,13 +12,11 @@ interface Deciding extends Acting {
   actor: Pick<User, 'id' | 'name' | 'isAdmin'>;
 }
 
-async function checkMayDecide({ db, actor }: Deciding, step: StepRow, request: AnyRequest): Promise<void> {
+function checkMayDecide({ actor }: Deciding, step: StepRow, request: AnyRequest): void {
   if (step.toAdmin ? !actor.isAdmin : step.approverId !== actor.id) {
     throw forbidden('This request is with another approver.');
   }
-  if (request.userId === actor.id && !(step.toAdmin && (await isOnlyAdmin(db)))) {
-    throw forbidden('Someone else must decide your own request.');
-  }
+  if (request.userId === actor.id) throw forbidden('Someone else must decide your own request.');
   if (request.status !== 'pending') throw alreadyClosed(request);
   if (step.decidedAt) throw againstRules('already_decided', 'This level was already approved.');
   if (!step.due) throw againstRules('not_your_turn', 'This request waits at another level.');
@@ -34,7 +31,7 @@ export async function decideStep(
   const step = await db.selectFrom('approvalSteps').selectAll().where('id', '=', stepId).executeTakeFirst();
   if (!step) throw notFound('approval step');
   const request = await loadRequest(db, step.requestId);
-  await checkMayDecide(context, step, request);
+  checkMayDecide(context, step, request);
   if (lacksComment({ decision, comment })) {
     throw new Refused(400, 'comment_required', 'Say why you reject this request.', { field: 'comment' });
   }

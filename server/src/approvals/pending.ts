@@ -4,7 +4,6 @@ import type { SelectQueryBuilder } from 'kysely';
 import { compiledOnce } from '../database/compiled';
 import type { Db, Tables } from '../database/tables';
 import { loadRequests } from './queries';
-import { activeAdminIds } from './routing';
 
 interface Asking {
   db: Db;
@@ -15,14 +14,10 @@ type DueSteps = SelectQueryBuilder<Tables, 'approvalSteps', object>;
 
 const dueSteps = (db: Db): DueSteps => db.selectFrom('approvalSteps').where('due', '=', 1);
 
-/** An admin's own request is left to the other admins, if there are any. */
-export const isOnlyAdmin = async (db: Db): Promise<boolean> => (await activeAdminIds(db)).length === 1;
-
-async function fallenToAdmin({ db, actor }: Asking): Promise<DueSteps> {
-  const fallen = dueSteps(db).where('approverId', 'is', null);
-  if (await isOnlyAdmin(db)) return fallen;
+/** An admin's own request waits for another admin. */
+function fallenToAdmin({ db, actor }: Asking): DueSteps {
   const own = db.selectFrom('requests').select('requests.id').where('userId', '=', actor.id);
-  return fallen.where('requestId', 'not in', own);
+  return dueSteps(db).where('approverId', 'is', null).where('requestId', 'not in', own);
 }
 
 async function withRequests(db: Db, due: DueSteps): Promise<PendingStep[]> {
@@ -35,8 +30,8 @@ async function withRequests(db: Db, due: DueSteps): Promise<PendingStep[]> {
   });
 }
 
-export async function pendingForAdmin(asking: Asking): Promise<PendingStep[]> {
-  return withRequests(asking.db, await fallenToAdmin(asking));
+export function pendingForAdmin(asking: Asking): Promise<PendingStep[]> {
+  return withRequests(asking.db, fallenToAdmin(asking));
 }
 
 export async function pendingFor(asking: Asking): Promise<PendingStep[]> {
@@ -54,6 +49,6 @@ const countOwn = compiledOnce((db, { id }: { id: string }) =>
 
 export async function countPending(asking: Asking): Promise<number> {
   const [own] = await countOwn(asking.db, { id: asking.actor.id });
-  const [fallen] = asking.actor.isAdmin ? await counted(await fallenToAdmin(asking)).execute() : [];
+  const [fallen] = asking.actor.isAdmin ? await counted(fallenToAdmin(asking)).execute() : [];
   return Number(own?.count ?? 0) + Number(fallen?.count ?? 0);
 }

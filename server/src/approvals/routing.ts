@@ -28,7 +28,7 @@ export function newStep(requestId: string, { level, approverRole, approverId }: 
 export const loadStepRows = (db: Db, requestId: string): Promise<StepRow[]> =>
   db.selectFrom('approvalSteps').selectAll().where('requestId', '=', requestId).orderBy('level').execute();
 
-export async function activeAdminIds(db: Db): Promise<string[]> {
+async function activeAdminIds(db: Db): Promise<string[]> {
   const admins = db.selectFrom('users').select('id').where('isAdmin', '=', 1).where('active', '=', 1);
   return (await admins.execute()).map(({ id }) => id);
 }
