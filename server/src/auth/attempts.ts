@@ -9,13 +9,15 @@ const MAX_FAILURES = { nameAtAddress: 10, name: 100, address: 300 };
 export interface Attempt {
   name: string;
   address: string;
+  /** The stored one. Whoever forgot a password has usually locked themselves out, so a new one starts afresh. */
+  passwordHash?: string;
 }
 
 /** Hashed, because people type passwords into the name field. */
-function keysOf({ name, address }: Attempt): Record<keyof typeof MAX_FAILURES, string> {
+function keysOf({ name, address, passwordHash }: Attempt): Record<keyof typeof MAX_FAILURES, string> {
   return {
-    nameAtAddress: hashOf(JSON.stringify([name, address])),
-    name: hashOf(JSON.stringify([name, null])),
+    nameAtAddress: hashOf(JSON.stringify([name, address, passwordHash])),
+    name: hashOf(JSON.stringify([name, null, passwordHash])),
     address: hashOf(JSON.stringify([null, address])),
   };
 }

@@ -53,6 +53,14 @@ describe('signing in', () => {
     server.travelTo('2026-05-25 08:15');
     expect((await login()).status).toBe(200);
   });
+
+  test('someone who locked themselves out can use a new password at once', async () => {
+    const { server, login } = await setUp();
+    const { user } = (await login()).body;
+    await Promise.all(Array.from({ length: 11 }, () => login('sara', 'wrong')));
+    await server.admin.put(`/admin/users/${user.id}`, { password: 'a new password' });
+    expect((await login('sara', 'a new password')).status).toBe(200);
+  });
 });
 
 describe('tokens', () => {

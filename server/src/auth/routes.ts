@@ -35,9 +35,9 @@ export function authRoutes({ app: scope, database, clock }: Api): void {
     granted: (db: Db, user: User) => Promise<Result>,
   ): Promise<Result> {
     const name = signInName(proof.typedName);
-    const attempt = { name, address: request.ip };
-    await database.write((db) => countAttempt(db, attempt, clock()));
     const checked = await findCredentials(database.reader, name);
+    const attempt = { name, address: request.ip, passwordHash: checked?.passwordHash };
+    await database.write((db) => countAttempt(db, attempt, clock()));
     if (!(await passwordMatches(proof.password, checked?.passwordHash))) throw proof.refusal;
     return database.write(async (db) => {
       // The account may have been reset or disabled while the hash was being checked.
