@@ -41,6 +41,15 @@ test('new hours for a shift leave past days alone', async () => {
   ]);
 });
 
+test('a shift that has ended today keeps its hours through any number of edits', async () => {
+  const { server, worker, shift } = await scheduled(['2026-05-25', '2026-05-26']);
+  server.travelTo('2026-05-25 18:00');
+  await server.admin.put(`/admin/shifts/${shift.id}`, { start: '14:00', end: '22:00' });
+  await server.admin.put(`/admin/shifts/${shift.id}`, { name: 'Evening' });
+  const days = await worker.days('2026-05-25', '2026-05-26');
+  expect(days.map(({ plan }) => plan.shift.start)).toEqual(['08:00', '14:00']);
+});
+
 test('a stay across the edge of the range counts on its own day only', async () => {
   const { worker } = await scheduled([]);
   await worker.punch('in', { at: riyadh('2026-04-30 22:00') });

@@ -1,7 +1,7 @@
-import { addDays, wholeMinutes } from '@workforce/core/dates';
+import { wholeMinutes } from '@workforce/core/dates';
 import type { Shift } from '@workforce/core/organisation';
 import { shiftWindow } from '@workforce/core/plan';
-import { dateInZone } from '@workforce/core/zone';
+import { dateInZone, timeInZone } from '@workforce/core/zone';
 import { z } from 'zod';
 import type { Db } from '../database/tables';
 import { upsert } from '../database/upsert';
@@ -22,15 +22,19 @@ async function nextColourIndex(db: Db): Promise<number> {
 }
 
 /** New hours reach every scheduled day but the past ones, and today's if it has already ended. */
-async function retimeComingDays({ db, now, setup }: Context, before: Shift, after: Shift): Promise<void> {
-  const { timezone } = setup.org;
-  const today = dateInZone(now, timezone);
-  const firstDate = shiftWindow(today, before, timezone).end <= now ? addDays(today, 1) : today;
+async function retimeComingDays(
+  { db, now, setup }: Context,
+  { id, start, end, breakMin }: Shift,
+): Promise<void> {
+  const today = dateInZone(now, setup.org.timezone);
+  const time = timeInZone(now, setup.org.timezone);
   await db
     .updateTable('scheduleEntries')
-    .set({ start: after.start, end: after.end, breakMin: after.breakMin })
-    .where('shiftId', '=', after.id)
-    .where('date', '>=', firstDate)
+    .set({ start, end, breakMin })
+    .where('shiftId', '=', id)
+    .where('date', '>=', today)
+    // By the entry's own hours, which an earlier edit today may have left behind.
+    .where((eb) => eb.or([eb('date', '>', today), eb('end', '>', time), eb('end', '<=', eb.ref('start'))]))
     .execute();
 }
 
@@ -45,7 +49,7 @@ export function shiftRoutes(api: Api): void {
       checkBreak(fields);
       const shift = { ...fields, colourIndex: before?.colourIndex ?? (await nextColourIndex(context.db)) };
       await upsert(context.db, 'shifts', shift);
-      if (before) await retimeComingDays(context, before, shift);
+      if (before) await retimeComingDays(context, shift);
     },
     usedBy: [['scheduleEntries', 'shiftId', 'scheduled days']],
     remove: ({ db }, { id }) => db.deleteFrom('shifts').where('id', '=', id).execute(),
