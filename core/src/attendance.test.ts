@@ -217,6 +217,21 @@ describe('a forgotten clock-out', () => {
     ]);
   });
 
+  test.each([
+    ['just before their own', '02:59', 1079],
+    ['at their own', '03:00', 1080],
+    ['after their own', '03:05', 1085],
+    ['at 20 hours', '05:00', 1200],
+    ['any later', '05:01', 0],
+  ])('a stay that really ran past the limit, with a manual out %s', (_, time, workedMin) => {
+    const punches = [
+      `in ${MON} 09:00`,
+      `out ${TUE} 03:00`,
+      punch(`out ${TUE} ${time}`, { id: 'manual', source: 'manual' }),
+    ];
+    expect(daysOf({ from: MON, punches })).toMatchObject([{ workedMin, open: workedMin === 0 }]);
+  });
+
   test('a long shift raises the limit to its span plus 4 hours', () => {
     const worked = (out) =>
       daysOf({

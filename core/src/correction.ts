@@ -31,19 +31,32 @@ export function proposalProblem({ proposedIn, proposedOut }: Proposal, now: numb
   return Date.parse(latest) > now + FUTURE_SLACK_MS ? 'in_future' : null;
 }
 
-/** The punches of one kind that open the day (`in`) or close it (`out`). None where that end is missing. */
-function punchesAtEdge(day: readonly PlacedPunch<Punch>[], kind: PunchKind): PlacedPunch<Punch>[] {
-  const isOther = day.map(({ punch }) => punch.kind !== kind);
-  if (kind === 'out') return day.slice(isOther.lastIndexOf(true) + 1);
-  return isOther.includes(true) ? day.slice(0, isOther.indexOf(true)) : [...day];
+type Day = readonly PlacedPunch<Punch>[];
+
+/** The `in`s that open the day. None where the proposed one is missing before an `out`. */
+function openingIns(day: Day, at: Instant): Day {
+  const rest = day.filter(({ punch, mark }) => mark !== 'out_without_in' || punch.at > at);
+  const firstOut = rest.findIndex(({ punch }) => punch.kind === 'out');
+  return firstOut < 0 ? rest : rest.slice(0, firstOut);
 }
 
-function replacementFor(day: readonly PlacedPunch<Punch>[], kind: PunchKind, at: Instant): Replacement {
+/** The `out`s that close the day. None where an `in` follows the proposed one: those `out`s end a later stay. */
+function closingOuts(day: Day, at: Instant): Day {
+  const lastIn = day.map(({ punch }) => punch.kind).lastIndexOf('in');
+  return (day[lastIn]?.punch.at ?? at) > at ? [] : day.slice(lastIn + 1);
+}
+
+function replacing(edge: Day, kind: PunchKind, at: Instant): Replacement {
   // An uncounted repeat before the proposed time would otherwise count in its place.
-  const replaced = punchesAtEdge(day, kind).filter(
-    ({ punch, mark }, index) => index === 0 || (mark !== null && Date.parse(punch.at) <= Date.parse(at)),
-  );
+  const replaced = edge.filter(({ punch, mark }, index) => index === 0 || (mark !== null && punch.at <= at));
   return { kind, at, supersedes: replaced.map(({ punch }) => punch) };
+}
+
+function replacementsOn(day: Day, { proposedIn, proposedOut }: Proposal): Replacement[] {
+  const opening = proposedIn ? [replacing(openingIns(day, proposedIn), 'in', proposedIn)] : [];
+  if (!proposedOut) return opening;
+  const rest = day.filter(({ punch }) => !opening[0]?.supersedes.includes(punch));
+  return [...opening, replacing(closingOuts(rest, proposedOut), 'out', proposedOut)];
 }
 
 /**
@@ -51,22 +64,29 @@ function replacementFor(day: readonly PlacedPunch<Punch>[], kind: PunchKind, at:
  * punch that counts now, on this day or the next, would stop counting.
  */
 export function planCorrection(
-  { date, proposedIn, proposedOut }: Proposal,
+  proposal: Proposal,
   { punches, plans }: Timeline,
   rules: StayRules,
 ): Replacement[] | null {
+  const { date, proposedIn, proposedOut } = proposal;
   const standing = punches.filter(({ voided, supersededBy }) => !voided && !supersededBy);
   const { placed } = traceStays(standing, plans, rules);
   const day = placed.filter((entry) => entry.date === date);
-  const replacements = [
-    ...(proposedIn ? [replacementFor(day, 'in', proposedIn)] : []),
-    ...(proposedOut ? [replacementFor(day, 'out', proposedOut)] : []),
-  ];
+  const replacements = replacementsOn(day, proposal);
 
   const superseded = new Set<PunchFacts>(replacements.flatMap(({ supersedes }) => supersedes));
   const added = replacements.map(({ kind, at, supersedes: [replaced] }): PunchFacts => {
     const projectId = replaced?.projectId ?? null;
-    return { id: kind, kind, at, projectId, siteId: null, voided: false, supersededBy: null };
+    return {
+      id: kind,
+      kind,
+      at,
+      source: 'manual',
+      projectId,
+      siteId: null,
+      voided: false,
+      supersededBy: null,
+    };
   });
   const after = traceStays([...standing.filter((punch) => !superseded.has(punch)), ...added], plans, rules);
 

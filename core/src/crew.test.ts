@@ -77,6 +77,12 @@ test('a skipped in is needed only once an earlier out has arrived, and until som
   expect(needed(`out ${DAY} 12:00`, `in ${DAY} 13:00`)).toEqual([]);
 });
 
+test('an early in that was skipped for want of last night’s out is needed once that arrives', () => {
+  const skipped = [{ kind: 'in', at: toInstant(moment(`${DAY} 07:55`)), actorName: 'Supervisor' }];
+  const evening = timeline(['in 2026-05-24 16:00', 'out 2026-05-24 23:00']);
+  expect(neededSkippedIns(DAY, evening, skipped, RULES)).toEqual(skipped);
+});
+
 describe('before saving a manual punch', () => {
   const now = moment('2026-05-27 12:00');
   const night = timeline([`in ${DAY} 22:00`], shift('22:00', '06:00'));

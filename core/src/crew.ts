@@ -6,7 +6,7 @@ import type { Point } from './geofence';
 import type { Person } from './organisation';
 import { type DayPlan, dueShift, emptyPlan } from './plan';
 import type { Capture, Punch, PunchKind } from './punch';
-import { openStay, type PunchFacts, type Stay, traceStays, windowsOf, workDateAt } from './stays';
+import { openStay, type PunchFacts, type Stay, traceStays, vouchesFor, windowsOf, workDateAt } from './stays';
 
 /** How many days back Crew looks for a forgotten clock-out. It spans a weekend and a holiday. */
 export const CREW_LOOKBACK_DAYS = 4;
@@ -150,11 +150,13 @@ export function standingOf({ stay, forgotten, plans }: CrewFacts, rules: DayRule
 /** The person once a punch that the server has not yet shown is added. Adding it twice changes nothing. */
 export function afterPunch(
   facts: CrewFacts,
-  { kind, at }: Pick<Punch, 'kind' | 'at'>,
+  punch: Pick<PunchFacts, 'kind' | 'at' | 'source'>,
   rules: DayRules,
 ): CrewFacts {
+  const { kind, at } = punch;
   const { stay, since, forgotten } = facts;
-  const holdsIt = ({ start, deadline }: CrewStay): boolean => start <= at && at <= deadline;
+  const holdsIt = ({ start, deadline }: CrewStay): boolean =>
+    start <= at && (at <= deadline || (kind === 'out' && vouchesFor(punch, Date.parse(start))));
   if (since !== null && at <= since) {
     return kind === 'out' ? { ...facts, forgotten: forgotten.filter((each) => !holdsIt(each)) } : facts;
   }
@@ -181,6 +183,7 @@ export function neededSkippedIns(
     const ms = Date.parse(at);
     if (kind !== 'in' || workDateAt(ms, windows, rules.timezone) !== date) return false;
     const { status, stay } = clockStateAt(ms, punches, plans, rules);
-    return status === 'out' && stay?.date === date;
+    // That stay can be the day before's: a late shift, and then an early one.
+    return status === 'out' && !!stay && ms <= stay.deadline;
   });
 }

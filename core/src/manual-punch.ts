@@ -39,9 +39,9 @@ export type ManualPunchProblem = 'future_time' | 'duplicate_punch';
 
 const counts = ({ voided, supersededBy }: Punch): boolean => !voided && supersededBy === null;
 
-/** What a person's own phone recorded, or an approval chain decided, is never rewritten. */
+/** What an approval chain decided stands. So does a person's own punch, unless a flag puts it in doubt. */
 export const canVoid = (punch: Punch): boolean =>
-  counts(punch) && punch.source !== 'self' && punch.correctionId === null;
+  counts(punch) && punch.correctionId === null && (punch.source !== 'self' || punch.flags.length > 0);
 
 /** A crew punch's time and place were measured, so it can be voided but not moved. */
 export const canEdit = (punch: Punch): boolean => canVoid(punch) && punch.source === 'manual';
@@ -68,9 +68,11 @@ export function manualPunchProblem(
   now: number,
 ): ManualPunchProblem | null {
   if (Date.parse(at) > now + CLOCK_ALLOWANCE_MS) return 'future_time';
-  const isTwin = (other: Punch): boolean =>
-    other.id !== id && other.kind === kind && other.at === at && counts(other);
-  return others.some(isTwin) ? 'duplicate_punch' : null;
+  const twins = others.filter(
+    (other) => other.id !== id && other.kind === kind && other.at === at && counts(other),
+  );
+  // A manual `out` may repeat a measured one, which is how a stay past its limit is vouched for.
+  return twins.some(({ source }) => kind === 'in' || source === 'manual') ? 'duplicate_punch' : null;
 }
 
 export interface DayChange {

@@ -79,8 +79,10 @@ export function newPunch(
   };
 }
 
+/** A phone's clock may be this far from the server's and still be trusted. */
+export const MAX_SKEW_MS = 10 * MINUTE_MS;
+
 const LIVE_WITHIN_MS = 2 * MINUTE_MS;
-const MAX_SKEW_MS = 10 * MINUTE_MS;
 const NOTABLE_DELAY_MS = 10 * MINUTE_MS;
 
 interface SentCapture extends Pick<Capture, 'at' | 'lastServerTime'> {
@@ -96,7 +98,9 @@ export function isClockSkewed({ at, sentAt, lastServerTime }: SentCapture, serve
   const sent = Date.parse(sentAt);
   const sendingClockIsOff = Math.abs(sent - serverNow) > MAX_SKEW_MS;
   const isInFuture = captured - serverNow > MAX_SKEW_MS || captured - sent > MINUTE_MS;
-  const wasSetBack = !!lastServerTime && Date.parse(lastServerTime) - captured > MAX_SKEW_MS;
+  // A phone that runs a little slow all the time is as far behind on sending.
+  const usualLag = Math.max(0, serverNow - sent);
+  const wasSetBack = !!lastServerTime && Date.parse(lastServerTime) - captured > usualLag + MINUTE_MS;
   return sendingClockIsOff || isInFuture || wasSetBack;
 }
 

@@ -84,6 +84,11 @@ describe('clock skew', () => {
       { at: at('08:00'), sentAt: at('14:00'), lastServerTime: at('09:00') },
       true,
     ],
+    [
+      'taken while the clock was set back by 5 minutes',
+      { at: at('08:00'), sentAt: at('14:00'), lastServerTime: at('08:05') },
+      true,
+    ],
     ['dated in the future', { at: at('14:05'), sentAt: at('14:00') }, true],
   ])('a punch %s', (_, capture, skewed) => {
     expect(isClockSkewed(capture, Date.parse(at('14:00')))).toBe(skewed);

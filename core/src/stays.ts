@@ -7,15 +7,20 @@ import { dateInZone } from './zone';
 
 const SHIFT_REACH_MS = 4 * HOUR_MS;
 
+/** A manual `out` vouches for a stay up to this long, whatever its limit. Any later, it is the next day's. */
+const VOUCHED_STAY_MS = 20 * HOUR_MS;
+
 /** Punches this many days outside a range can still bear on the days inside it. */
 export const CONTEXT_DAYS = 4;
 
 export type StayRules = Pick<Org, 'timezone' | 'maxShiftHours'>;
 
+/** Hours depend on `source`. Whether someone is in or out does not. */
 export type PunchFacts = Pick<
   Punch,
   'id' | 'kind' | 'at' | 'projectId' | 'siteId' | 'voided' | 'supersededBy'
->;
+> &
+  Partial<Pick<Punch, 'source'>>;
 
 /** Why a punch counts for nothing. */
 export type PunchMark = 'repeated_in' | 'out_without_in' | 'past_limit' | 'voided' | 'superseded';
@@ -55,6 +60,10 @@ export const currentStint = ({ stints }: Stay): Stint => stints[stints.length - 
 
 export const isProjectSwitch = (stay: Stay, projectId: string | null | undefined): boolean =>
   !!projectId && projectId !== currentStint(stay).projectId;
+
+/** Whether the `out` is a supervisor's or an approver's word that a stay begun at `start` lasted this long. */
+export const vouchesFor = ({ source, at }: Pick<PunchFacts, 'source' | 'at'>, start: number): boolean =>
+  source === 'manual' && Date.parse(at) - start <= VOUCHED_STAY_MS;
 
 export function windowsOf(plans: readonly DayPlan[], zone: string): Map<IsoDate, ShiftWindow> {
   const windows = new Map<IsoDate, ShiftWindow>();
@@ -131,6 +140,10 @@ export function traceStays<Facts extends PunchFacts>(
     const open = last && !last.over ? last : null;
 
     if (punch.kind === 'out') {
+      if (last?.end === null && ms > last.deadline && vouchesFor(punch, last.start)) {
+        Object.assign(last, { end: ms, over: true, deadline: last.start + VOUCHED_STAY_MS });
+        return { punch, date: last.date, mark: null };
+      }
       if (!open) return placeUncounted(punch, ms, 'out_without_in');
       open.over = true;
       if (ms > open.deadline) return { punch, date: open.date, mark: 'past_limit' };

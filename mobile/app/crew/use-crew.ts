@@ -2,7 +2,7 @@ import { indexById } from '@workforce/core/collections';
 import { afterPunch, type Crew, type CrewFacts, type Standing, standingOf } from '@workforce/core/crew';
 import { MINUTE_MS, SECOND_MS, wholeMinutes } from '@workforce/core/dates';
 import type { AppConfig } from '@workforce/core/organisation';
-import type { Punch } from '@workforce/core/punch';
+import type { PunchFacts } from '@workforce/core/stays';
 import { useMemo } from 'react';
 import { changeIn } from '@/app/audit/punch-writes';
 import { type ReadStatus, useRead } from '@/hooks/api/reads';
@@ -24,7 +24,7 @@ export interface Member extends CrewFacts, Standing {
 function effectsOf(
   item: OutboxItem,
   actorId: string,
-): { userId: string; added: Pick<Punch, 'kind' | 'at'> | null }[] {
+): { userId: string; added: Pick<PunchFacts, 'kind' | 'at' | 'source'> | null }[] {
   if (isItemOf(crewPunchWrite, item)) {
     return outcomesOf(item).map(({ id, skip }) => ({ userId: id, added: skip ? null : item.payload }));
   }

@@ -38,6 +38,9 @@ test.each([
   ['a repeated out cannot take over', 'in 08:00, out 17:00, out 17:05', null, '18:00', 600, 2],
   ['a repeated in cannot take over', 'in 08:00, in 08:05, out 17:00', '09:00', null, 480, 2],
   ['the out may fall on the next date', 'in 20:00', null, '+02:00', 360, 0],
+  ['a stay that really took 18 hours counts', 'in 08:00, out +02:00', null, '+02:00', 1080, 1],
+  ['a stray early out is no first punch', 'out 07:00, in 09:30, out 17:00', '09:00', null, 480, 1],
+  ['an in and an out taken on leaving give way', 'in 17:01, out 17:02', '08:00', '17:00', 540, 2],
   ['a late out is settled', 'in 09:00, out +09:04, in +09:05, out +17:05', null, '17:00', 480, 1],
 ])('%s', async (_, punches, proposedIn, proposedOut, workedMin, replaced) => {
   const { worker, supervisor, propose, decide, day } = await withPunches(punches);
@@ -48,6 +51,21 @@ test.each([
   expect(await day()).toMatchObject({ workedMin, open: false });
   const onRecord = (await worker.days(DATE, '2026-05-21')).flatMap((after) => after.punches);
   expect(onRecord.filter(({ supersededBy }) => supersededBy)).toHaveLength(replaced);
+});
+
+test('settling a forgotten out leaves the next day its own out', async () => {
+  const { worker, supervisor, propose, decide } = await withPunches('in 18:00, in +08:00, out +17:00');
+  await propose(null, '23:00');
+  await decide(supervisor);
+  expect(await worker.days(DATE, '2026-05-21')).toMatchObject([{ workedMin: 300 }, { workedMin: 540 }]);
+});
+
+test('the admin settles an Open day of someone with nobody above them', async () => {
+  const { manager, admin, decide } = await withPunches('');
+  await manager.punch('in', { at: at('08:00') });
+  await manager.post('/corrections', { date: DATE, proposedOut: at('17:00'), reason: 'Forgot' });
+  await decide(admin);
+  expect(await manager.days(DATE)).toMatchObject([{ workedMin: 540, open: false }]);
 });
 
 test.each([

@@ -4,7 +4,7 @@ import { inChunks, indexById } from '@workforce/core/collections';
 import { type CrewPunchResult, skipFor } from '@workforce/core/crew';
 import { toInstant } from '@workforce/core/dates';
 import { LIMITS } from '@workforce/core/limits';
-import { newPunch, PUNCH_KINDS } from '@workforce/core/punch';
+import { isLive, newPunch, PUNCH_KINDS } from '@workforce/core/punch';
 import { dateInZone } from '@workforce/core/zone';
 import { z } from 'zod';
 import { loadTimelines } from '../attendance/timelines';
@@ -41,8 +41,10 @@ export async function punchCrew(
   const userIds = [...new Set(body.userIds)];
   const ms = Date.parse(at);
   const date = dateInZone(ms, setup.org.timezone);
-  const active = userIds.filter((id) => reports.get(id)?.active);
-  const timelines = await loadTimelines(context, active, { from: date, to: date });
+  // Someone who has been disabled starts no new stay, but is still owed their last day.
+  const needsAccount = kind === 'in' && isLive(body);
+  const punchable = userIds.filter((id) => (needsAccount ? reports.get(id)?.active : reports.has(id)));
+  const timelines = await loadTimelines(context, punchable, { from: date, to: date });
 
   const result: CrewPunchResult = { created: [], skipped: [] };
   const attempts: SkippedPunchRow[] = [];

@@ -65,6 +65,15 @@ describe('crew punches', () => {
     expect(body.created).toMatchObject([{ userId: worker.id, source: 'supervisor', flags: [] }]);
   });
 
+  test('someone who was disabled while their last day was queued keeps that day', async () => {
+    const { server, supervisor, hire, bulk } = await crewOnSite();
+    const leaver = await hire({ active: false });
+    server.travelTo(`${DAY} 17:00`);
+    await bulk('in', [leaver], { at: riyadh(`${DAY} 08:00`) });
+    await bulk('out', [leaver]);
+    expect(await supervisor.days(DAY, DAY, leaver.id)).toMatchObject([{ workedMin: 540 }]);
+  });
+
   test('the supervisor’s location meets the geofence rule', async () => {
     const enforced = await crewOnSite({ geofenceEnforced: true });
     expect((await enforced.bulk('in', [enforced.worker], FAR_AWAY)).code).toBe('outside_site');

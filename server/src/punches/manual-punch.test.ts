@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { verifyTrail } from '../audit/verify';
 import { insertEntries } from '../schedule/entries';
 import { startServer } from '../testing/start-server';
 import { GATE, riyadh } from '../testing/test-server';
@@ -66,6 +67,13 @@ describe('entering', () => {
     expect((await enter(supervisor, fields)).body.error).toMatchObject(error);
     expect(await trail()).toEqual([]);
     expect((await day()).punches).toHaveLength(1);
+  });
+
+  test('takes the present of a phone that is a few minutes fast, and not of one an hour fast', async () => {
+    const { supervisor, enter } = await workedDay();
+    const enterNow = (time) => enter(supervisor, { at: riyadh(time), phoneAt: riyadh(time) });
+    expect((await enterNow('2026-05-26 09:04')).status).toBe(200);
+    expect((await enterNow('2026-05-26 10:00')).code).toBe('future_time');
   });
 
   test('only the line above may enter, edit or void, and never for themselves', async () => {
@@ -165,6 +173,16 @@ describe('changing', () => {
     expect(await edit(id, moveTo('18:00', { at: riyadh('2026-05-27 09:00') }))).toBe('future_time');
     expect(await edit(id, moveTo('08:00', { kind: 'in' }))).toBe('duplicate_punch');
     expect(await edit(randomUUID(), moveTo('18:00'))).toBe('not_found');
+  });
+
+  test('a person’s own punch can be voided once it is flagged, and never moved', async () => {
+    const { server, supervisor, worker, trail } = await workedDay();
+    const { id } = (await worker.punch('in', { mocked: true })).body;
+    expect((await supervisor.post(`/punches/${id}/edit`, moveTo('07:00'))).code).toBe('punch_locked');
+    await supervisor.post(`/punches/${id}/void`, { version: 1, reason: 'Was not on site' });
+    expect(await worker.days('2026-05-26')).toMatchObject([{ firstIn: null, punches: [{ mark: 'voided' }] }]);
+    expect(await trail()).toMatchObject([{ action: 'delete', punchId: id }]);
+    expect((await verifyTrail(server.database.reader)).fault).toBeUndefined();
   });
 
   test('a person’s own punch cannot be changed, and a crew punch can only be voided', async () => {

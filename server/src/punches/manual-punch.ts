@@ -10,9 +10,9 @@ import {
   manualPunchProblem,
   type VoidPunchBody,
 } from '@workforce/core/manual-punch';
-import { type Punch, PUNCH_KINDS } from '@workforce/core/punch';
+import { MAX_SKEW_MS, type Punch, PUNCH_KINDS } from '@workforce/core/punch';
 import { z } from 'zod';
-import { changeAuditedPunch, createAuditedPunches } from '../audit/audited-punches';
+import { type AuditNote, changeAuditedPunch, createAuditedPunches } from '../audit/audited-punches';
 import type { Context } from '../http/api';
 import { instant, requiredNote, uuid } from '../http/fields';
 import { againstRules, forbidden, notFound } from '../http/refusal';
@@ -43,9 +43,12 @@ async function requireOthersPunch(context: Context, userId: string): Promise<voi
   await requireActsFor(context, userId);
 }
 
-async function checkMoment({ db, now }: Context, punch: Punch): Promise<void> {
+async function checkMoment({ db, now }: Context, punch: Punch, { phoneAt }: AuditNote): Promise<void> {
   const ms = Date.parse(punch.at);
-  const problem = manualPunchProblem(punch, await loadPunches(db, [punch.userId], ms, ms + 1), now);
+  // On a phone that runs a few minutes fast, the present is still to come here.
+  const lead = phoneAt ? Date.parse(phoneAt) - now : 0;
+  const present = lead > 0 && lead <= MAX_SKEW_MS ? now + lead : now;
+  const problem = manualPunchProblem(punch, await loadPunches(db, [punch.userId], ms, ms + 1), present);
   if (!problem) return;
   const message =
     problem === 'future_time' ? 'That time has not come yet.' : 'This person already has that punch.';
@@ -55,7 +58,7 @@ async function checkMoment({ db, now }: Context, punch: Punch): Promise<void> {
 export async function addManualPunch(context: Context, body: ManualPunchBody): Promise<Punch> {
   await requireOthersPunch(context, body.userId);
   const punch = { ...manualPunchFrom(body, context.actor.id), receivedAt: toInstant(context.now) };
-  await checkMoment(context, punch);
+  await checkMoment(context, punch, body);
   await createAuditedPunches(context, [punch], body);
   return punch;
 }
@@ -80,7 +83,7 @@ export async function editPunch(context: Context, punchId: string, body: EditPun
     );
   }
   const changes = editedFields(before, body);
-  await checkMoment(context, { ...before, ...changes });
+  await checkMoment(context, { ...before, ...changes }, body);
   return changeAuditedPunch(context, before, changes, body);
 }
 
@@ -89,7 +92,7 @@ export async function voidPunch(context: Context, punchId: string, body: VoidPun
   if (!canVoid(before)) {
     throw againstRules(
       'punch_locked',
-      'Only a manual or crew punch that still counts, and came from no correction, can be voided.',
+      'Only a manual, crew or flagged punch that still counts, and came from no correction, can be voided.',
     );
   }
   return changeAuditedPunch(context, before, { voided: true, reason: body.reason }, body);
