@@ -1,5 +1,5 @@
 import type { AttendanceDay, DayPunch } from '@workforce/core/attendance';
-import type { IsoDate } from '@workforce/core/dates';
+import type { DateRange, IsoDate } from '@workforce/core/dates';
 import type { AppConfig } from '@workforce/core/organisation';
 import { type ComponentType, createContext, useContext } from 'react';
 import type { IconName } from '@/components/ui/icon';
@@ -53,6 +53,8 @@ export interface Feature {
   slots?: { [Name in keyof Slots]?: ComponentType<Slots[Name]> };
   /** Paths that are read ahead whenever they may have changed, so that they open offline. */
   keepOffline?: (config: AppConfig, today: IsoDate) => string[];
+  /** The paths that a new punch of this user's, in or beside the month, makes out of date. */
+  followPunches?: (config: AppConfig, month: DateRange) => string[];
 }
 
 export const FeaturesContext = createContext<readonly Feature[]>([]);

@@ -31,4 +31,5 @@ export const selfiesFeature: Feature = {
   },
   slots: { dayDetail: DaySelfies },
   keepOffline: ({ org, user }, today) => (org.selfieRequired ? [monthPath(today, user.id)] : []),
+  followPunches: ({ user }, { from }) => [monthPath(from, user.id)],
 };
