@@ -41,10 +41,12 @@ function classify<Body>({ status, headers, data }: AxiosResponse<unknown>): Repl
   };
 }
 
-/** React Native puts the system's reason for a failed request in its response text. */
+/** React Native puts the system's reason for a failed request in its response text. On iOS it is in the phone's language. */
 function blamesCertificate(error: unknown): boolean {
   const request = isAxiosError(error) ? (error.request as XMLHttpRequest | undefined) : undefined;
-  return !request?.responseType && /certificat|CertPath/i.test(request?.responseText ?? '');
+  return (
+    !request?.responseType && /certificat|CertPath|chain validation|شهاد/i.test(request?.responseText ?? '')
+  );
 }
 
 /** Never throws: every way that a call can end is a `Reply`. */

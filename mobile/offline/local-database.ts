@@ -55,7 +55,8 @@ export class LocalDatabase {
     });
   }
 
-  private inLine<Result>(work: () => Promise<Result>): Promise<Result> {
+  /** Runs the work while no statement or transaction is under way. */
+  inLine<Result>(work: () => Promise<Result>): Promise<Result> {
     const result = this.line.then(work);
     this.line = result.catch(() => undefined);
     return result;

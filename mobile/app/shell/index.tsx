@@ -67,7 +67,12 @@ function InLanguage(): ReactElement {
 
 export function App(): ReactElement {
   const [started, setStarted] = useState<Start | null>(null);
-  useEffect(() => void start().then(setStarted), []);
+  useEffect(() => {
+    const starting = start();
+    void starting.then(setStarted);
+    // Android can end the activity and mount the app again in the same runtime. Two drainers must not share a queue.
+    return () => void starting.then((ended) => 'controller' in ended && ended.controller.account?.close());
+  }, []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.app}>
       <StatusBar style="light" />

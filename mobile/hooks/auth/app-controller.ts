@@ -144,8 +144,9 @@ export class AppController {
     if (!requestDirection(language) || this.saved.reloadedFor === language) return;
     await this.persist({ reloadedFor: language });
     this.isReloading = true;
+    // Android leaves the old connection open, so a transaction cut off by the reload would keep its lock.
     // If the reload fails, the direction changes at the next start.
-    await reloadApp().catch(() => undefined);
+    await this.phone.database.inLine(reloadApp).catch(() => undefined);
   }
 
   private async open({ server, config }: NonNullable<SignInState['last']>): Promise<void> {

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { Slot } from '@/components/ui/slot';
 import { noteScreen } from '@/device/crash-reports';
+import { OverlayHost } from '@/device/overlay-host';
 import { useController } from '@/hooks/auth/use-account';
 import { useFeatures } from '@/hooks/use-features';
 import type { RouteParams } from '@/hooks/use-routes';
@@ -22,19 +23,21 @@ export function Tabs(): ReactElement {
   useEffect(() => controller.noteReopened(), [controller]);
   return (
     <NavigationContainer direction={isRightToLeft() ? 'rtl' : 'ltr'} documentTitle={{ enabled: false }}>
-      <Tab.Navigator
-        initialRouteName={controller.reopensOnProfile ? 'profile' : 'home'}
-        backBehavior="fullHistory"
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <CrashBoundary fallback={CrashedScreen}>{children}</CrashBoundary>}
-        screenListeners={({ route }) => ({ focus: () => noteScreen(route.name) })}
-        tabBar={(props) => <TabBar {...props} screens={screens} />}
-      >
-        {screens.map(({ name, getComponent }) => (
-          <Tab.Screen key={name} name={name} getComponent={getComponent} />
-        ))}
-      </Tab.Navigator>
-      <Slot name="overlay" given={{}} />
+      <OverlayHost>
+        <Tab.Navigator
+          initialRouteName={controller.reopensOnProfile ? 'profile' : 'home'}
+          backBehavior="fullHistory"
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <CrashBoundary fallback={CrashedScreen}>{children}</CrashBoundary>}
+          screenListeners={({ route }) => ({ focus: () => noteScreen(route.name) })}
+          tabBar={(props) => <TabBar {...props} screens={screens} />}
+        >
+          {screens.map(({ name, getComponent }) => (
+            <Tab.Screen key={name} name={name} getComponent={getComponent} />
+          ))}
+        </Tab.Navigator>
+        <Slot name="overlay" given={{}} />
+      </OverlayHost>
     </NavigationContainer>
   );
 }
