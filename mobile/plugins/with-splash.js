@@ -28,6 +28,13 @@ function withAndroidSplash(config, { image, background }) {
     ];
     for (const item of items)
       AndroidConfig.Styles.assignStylesValue(mod.modResults, { add: true, parent, ...item });
+    // This shows from the end of the splash until the first screen, and would be white.
+    AndroidConfig.Styles.assignStylesValue(mod.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'android:windowBackground',
+      value: '@color/splashscreen_background',
+    });
     return mod;
   });
   const writeDrawables = (mod) => {
