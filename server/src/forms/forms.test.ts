@@ -17,7 +17,11 @@ const FIELDS = [
 async function withForm() {
   const server = await startServer();
   const line = await server.addLine();
-  const template = await server.configure('form-templates', { title: 'Safety', fields: FIELDS });
+  const template = await server.configure('form-templates', {
+    title: 'Safety',
+    title_ar: 'السلامة',
+    fields: FIELDS,
+  });
   const assign = (...people) =>
     server.admin.post('/admin/form-assignments', {
       templateId: template.id,
@@ -95,6 +99,7 @@ test('a named approver outside the line reads the answers once they are submitte
   expect((await stranger.get(`/media/${values.exit}`)).status).toBe(200);
   expect((await stranger.get(`/media/${unrelated}`)).code).toBe('forbidden');
   const [step] = (await stranger.get('/approvals')).body.pending;
+  expect(step.request).toMatchObject({ title: 'Safety', title_ar: 'السلامة' });
   await stranger.post(`/approvals/${step.id}/decision`, { decision: 'approved' });
   expect((await mine()).assignments).toMatchObject([{ approval: 'approved' }]);
 });

@@ -28,7 +28,8 @@ const fieldSchema = z
       .array(optionSchema)
       .max(FORM_LIMITS.options)
       .refine((options) => allDiffer(options.map(({ value }) => value)), 'a value repeats')
-      .optional(),
+      .nullish()
+      .transform((options) => options ?? undefined),
   })
   .refine(({ type, options = [] }) => type !== 'select' || options.length > 0, {
     path: ['options'],
