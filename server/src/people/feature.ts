@@ -1,20 +1,16 @@
-import type { Person } from '@workforce/core/organisation';
 import { hashPassword } from '../auth/passwords';
 import { endSignIns } from '../auth/tokens';
 import type { Feature } from '../feature';
 import { adminResource } from '../http/admin-resource';
-import { reportsOf } from './access';
 import { listUsers } from './queries';
+import { listReports } from './reports';
 import { checkAnotherAdminRemains, saveUser, USER_DEFAULTS, userSchema } from './save-user';
 import { migrations } from './tables';
 
 export const peopleFeature: Feature = {
   migrations,
   routes(api) {
-    api.read('/reports', { summary: 'List the people you act for' }, async (context) => {
-      const active = (await reportsOf(context)).filter((user) => user.active);
-      return { people: active.map(({ id, name }): Person => ({ id, name })) };
-    });
+    api.read('/reports', { summary: 'List the people you act for' }, listReports);
 
     adminResource(api, {
       kind: 'users',

@@ -55,3 +55,16 @@ test('a supervisor acts for direct reports, and a manager for everyone below', a
   ]);
   expect([await sees(manager), await sees(supervisor), await sees(worker)]).toEqual([200, 403, 403]);
 });
+
+test('a leaver stays listed for manual punches for 62 days after their last one', async () => {
+  const { admin, addLine, travelTo } = await startServer();
+  const { supervisor, worker } = await addLine();
+  await worker.punch('in');
+  await admin.put(`/admin/users/${worker.id}`, { active: false });
+  expect((await supervisor.get('/reports')).body).toMatchObject({
+    people: [],
+    leavers: [{ name: 'Worker' }],
+  });
+  travelTo('2026-07-27 08:00');
+  expect((await supervisor.get('/reports')).body.leavers).toEqual([]);
+});
