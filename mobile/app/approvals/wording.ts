@@ -1,6 +1,7 @@
 import { i18n } from '@lingui/core';
 import type { Role } from '@workforce/core/organisation';
 import type { AnyRequest, RequestContent, RequestKind, RequestStatus } from '@workforce/core/requests';
+import { titleOf } from '@/app/forms/wording';
 import type { Look } from '@/components/attendance/looks';
 import type { IconName } from '@/components/ui/icon';
 import { formatDate, formatDateRange, formatTimeOn, isolate, joinFacts, localName } from '@/utils/format';
@@ -45,6 +46,8 @@ export function describeRequest(content: RequestContent, zone: string): { title:
         ),
       };
     }
+    case 'form':
+      return { title: isolate(titleOf(content)) };
     default:
       return { title: isolate(content.title) };
   }

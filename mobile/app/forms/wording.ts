@@ -6,7 +6,8 @@ import { formatDate, formatNumber, localName } from '@/utils/format';
 export const labelOf = ({ label_en, label_ar }: Labelled): string =>
   localName({ name_en: label_en, name_ar: label_ar });
 
-export const titleOf = ({ title, title_ar }: FormTemplate): string => (isRightToLeft() && title_ar) || title;
+export const titleOf = ({ title, title_ar }: Pick<FormTemplate, 'title' | 'title_ar'>): string =>
+  (isRightToLeft() && title_ar) || title;
 
 export function answerText({ type, options }: FormField, answer: Answer | undefined): string {
   if (type === 'checkbox') return answer ? i18n._('Yes') : i18n._('No');

@@ -6,8 +6,8 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Segmented, UnderlineFilter } from '@/components/ui/choices';
 import { DateStepper } from '@/components/ui/date-stepper';
-import { Inline } from '@/components/ui/layout';
 import type { ScreenProps } from '@/components/ui/screen';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { useConfig, useToday } from '@/hooks/auth/use-account';
 import { useParams } from '@/hooks/use-routes';
 import { useSetting } from '@/hooks/use-setting';
@@ -80,18 +80,17 @@ export function ScheduleScreen(): ReactElement | null {
     ),
     children: leadsPeople(user) && <UnderlineFilter options={scopes} value={scope} onChange={setScope} />,
     footer: user.role === 'manager' && (
-      <Inline>
+      <SideBySide>
         {isTeam && period === 'week' && (
           <Button
-            grow
             variant="secondary"
             icon="copy-outline"
             label={i18n._('Copy week')}
             onPress={() => setSheet('copy')}
           />
         )}
-        <Button grow icon="add" label={i18n._('Assign')} onPress={() => setSheet('assign')} />
-      </Inline>
+        <Button icon="add" label={i18n._('Assign')} onPress={() => setSheet('assign')} />
+      </SideBySide>
     ),
   };
   const Body = isTeam ? TeamSchedule : OwnSchedule;

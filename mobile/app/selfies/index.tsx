@@ -9,6 +9,7 @@ import { Segmented } from '@/components/ui/choices';
 import { Inline } from '@/components/ui/layout';
 import { ListScreen } from '@/components/ui/list-screen';
 import { Notice } from '@/components/ui/notice';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { Caption, Heading } from '@/components/ui/text';
 import { useConfig } from '@/hooks/auth/use-account';
 import { useNavigator } from '@/hooks/use-routes';
@@ -65,22 +66,20 @@ export function SelfiesScreen(): ReactElement {
   }
 
   const gridActions = inGrid && (
-    <Inline>
+    <SideBySide>
       <Button
-        grow
         variant="secondary"
         label={chosen.length > 0 ? i18n._('Clear') : i18n._('Select unflagged')}
         disabled={chosen.length + unflagged.length === 0}
         onPress={() => setPicked(new Set(chosen.length > 0 ? [] : unflagged.map(idOf)))}
       />
       <Button
-        grow
         icon="checkmark-done"
         label={i18n._('Accept ({count})', { count: formatNumber(chosen.length) })}
         disabled={chosen.length === 0}
         onPress={() => accept(chosen)}
       />
-    </Inline>
+    </SideBySide>
   );
 
   return (

@@ -1,18 +1,26 @@
 import { i18n } from '@lingui/core';
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { CheckRow } from '@/components/ui/check-row';
 import { type Option, Segmented } from '@/components/ui/choices';
 import { Icon } from '@/components/ui/icon';
 import { useCoverSheet } from '@/components/ui/sheet';
 import { Text, typeStyle } from '@/components/ui/text';
-import { colours, radii, space } from '@/constants/theme';
+import { colours, maxTextScales, radii, space } from '@/constants/theme';
 import { alignToStart } from '@/device/direction';
 import { FieldFrame, type FieldProps, fieldStyles, useField } from './field';
+import { Input } from './text-field';
 
 const SEARCH_FROM_OPTIONS = 12;
+
+// On a right-to-left phone the library reverses its row, which undoes the mirroring.
+const CHEVRON = {
+  [I18nManager.isRTL ? 'renderLeftIcon' : 'renderRightIcon']: () => (
+    <Icon name="chevron-down" size={18} colour={colours.muted} />
+  ),
+};
 
 type ChoiceProps<Values extends FieldValues> = FieldProps<Values, string> & { options: Option[] };
 
@@ -20,8 +28,9 @@ type ChoiceProps<Values extends FieldValues> = FieldProps<Values, string> & { op
 export function SelectField<Values extends FieldValues>(props: ChoiceProps<Values>): ReactElement {
   const { value, onChange, frame } = useField(props);
   const [isOpen, setOpen] = useState(false);
+  const [search, setSearch] = useState('');
   useCoverSheet(isOpen);
-  const type = { ...typeStyle('lead', 'regular'), ...alignToStart };
+  const type = { ...typeStyle('lead', 'regular'), ...alignToStart, ...styles.value };
   return (
     <FieldFrame {...frame}>
       <Dropdown
@@ -36,16 +45,34 @@ export function SelectField<Values extends FieldValues>(props: ChoiceProps<Value
         onBlur={() => setOpen(false)}
         placeholder={i18n._('Choose')}
         search={props.options.length >= SEARCH_FROM_OPTIONS}
-        searchPlaceholder={i18n._('Search')}
+        renderInputSearch={(onSearch) => (
+          <View style={styles.search}>
+            <Input
+              label={i18n._('Search')}
+              placeholder={i18n._('Search')}
+              value={search}
+              onChangeText={onSearch}
+            />
+          </View>
+        )}
+        onChangeText={setSearch}
+        flatListProps={{
+          accessibilityLabel: frame.label,
+          ListEmptyComponent: (
+            <Text colour={colours.muted} style={styles.option}>
+              {i18n._('Nothing to choose from')}
+            </Text>
+          ),
+        }}
         autoScroll={false}
         activeColor={colours.tint}
         backgroundColor={colours.scrim}
         style={[fieldStyles.box, !!frame.error && fieldStyles.invalid]}
         containerStyle={styles.menu}
-        inputSearchStyle={type}
         placeholderStyle={[type, { color: colours.muted }]}
         selectedTextStyle={[type, { color: colours.text }]}
-        renderRightIcon={() => <Icon name="chevron-down" size={18} colour={colours.muted} />}
+        selectedTextProps={{ maxFontSizeMultiplier: maxTextScales.lead }}
+        {...CHEVRON}
         renderItem={(option: Option) => (
           <Text size="lead" style={styles.option}>
             {option.label}
@@ -76,6 +103,9 @@ export function CheckField<Values extends FieldValues>(props: FieldProps<Values,
 }
 
 const styles = StyleSheet.create({
+  // Only the row of text opens the menu, so it fills the box.
+  value: { paddingVertical: space.gutter },
+  search: { padding: space.sm },
   menu: { borderRadius: radii.card, overflow: 'hidden' },
   option: { padding: space.gutter },
 });

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import type { IconName } from '@/components/ui/icon';
 import { ConfirmSheet, Sheet, type SheetProps } from '@/components/ui/sheet';
-import { ActionButton, type Attempt, useSubmit } from './submit';
+import { ActionButton, type Attempt, ErrorsAbove, useSubmit } from './submit';
 
 interface Props<Values extends FieldValues> extends SheetProps {
   form: UseFormReturn<Values>;
@@ -21,6 +21,7 @@ export function FormSheet<Values extends FieldValues>(props: Props<Values>): Rea
   return (
     <Sheet title={title} onClose={isDirty ? () => setLeaving(true) : onClose}>
       {children}
+      <ErrorsAbove form={form} />
       <ActionButton action={submit} label={submitLabel} icon={submitIcon} />
       {leaving && (
         <ConfirmSheet

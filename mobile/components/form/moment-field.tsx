@@ -3,8 +3,9 @@ import { timeInZone } from '@workforce/core/zone';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { Inline } from '@/components/ui/layout';
+import { Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colours } from '@/constants/theme';
 import { MomentInput } from '@/device/moment-input';
@@ -20,33 +21,47 @@ interface PickerProps {
   error?: string;
   value: string;
   onChange: (value: string) => void;
+  /** A phone's picker cannot choose nothing, so such a field gets a button that empties it. */
+  optional?: boolean;
 }
 
 /** A date, `YYYY-MM-DD`, or a time, `HH:MM`, on the organisation's clock. Empty until chosen. */
-export function MomentPicker({ mode, value, onChange, ...frame }: PickerProps): ReactElement {
+export function MomentPicker({ mode, value, onChange, optional, ...frame }: PickerProps): ReactElement {
   const today = useToday();
   const timeNow = timeInZone(useNow(), useConfig().org.timezone);
   const shown = value && (mode === 'date' ? formatDate(value, 'withYear') : formatClockTime(value));
   return (
     <FieldFrame {...frame}>
-      <MomentInput
-        mode={mode}
-        label={frame.label}
-        value={value}
-        suggestion={mode === 'date' ? today : timeNow}
-        onChange={onChange}
-      >
-        <Inline style={[fieldStyles.box, !!frame.error && fieldStyles.invalid]}>
-          <Icon
-            name={mode === 'date' ? 'calendar-outline' : 'time-outline'}
-            size={18}
-            colour={colours.muted}
+      <Inline>
+        <Stack grow>
+          <MomentInput
+            mode={mode}
+            label={frame.label}
+            value={value}
+            suggestion={mode === 'date' ? today : timeNow}
+            onChange={onChange}
+          >
+            <Inline style={[fieldStyles.box, !!frame.error && fieldStyles.invalid]}>
+              <Icon
+                name={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+                size={18}
+                colour={colours.muted}
+              />
+              <Text colour={shown ? colours.text : colours.muted} style={styles.value}>
+                {shown || i18n._('Choose')}
+              </Text>
+            </Inline>
+          </MomentInput>
+        </Stack>
+        {optional && !!value && (
+          <IconButton
+            icon="close"
+            variant="secondary"
+            label={i18n._('Clear {field}', { field: frame.label })}
+            onPress={() => onChange('')}
           />
-          <Text colour={shown ? colours.text : colours.muted} style={styles.value}>
-            {shown || i18n._('Choose')}
-          </Text>
-        </Inline>
-      </MomentInput>
+        )}
+      </Inline>
     </FieldFrame>
   );
 }
@@ -55,7 +70,15 @@ export function MomentField<Values extends FieldValues>(
   props: FieldProps<Values, string> & Pick<PickerProps, 'mode'>,
 ): ReactElement {
   const { value, onChange, frame } = useField(props);
-  return <MomentPicker mode={props.mode} value={value ?? ''} onChange={onChange} {...frame} />;
+  return (
+    <MomentPicker
+      mode={props.mode}
+      value={value ?? ''}
+      onChange={onChange}
+      optional={!props.required}
+      {...frame}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ value: { flex: 1 } });

@@ -1,5 +1,6 @@
+import { i18n } from '@lingui/core';
 import { type ReactElement, useRef, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { problemText } from '@/utils/problem-text';
@@ -37,6 +38,20 @@ export function useSubmit<Values extends FieldValues>(
     await form.handleSubmit(async (values) => (problem = await onSubmit(values)))();
     return problem;
   });
+}
+
+const FIELDS_ALWAYS_IN_VIEW = 2;
+
+/** Stands by a long form's button, which would seem dead while the error is scrolled out of view. */
+export function ErrorsAbove<Values extends FieldValues>({
+  form,
+}: {
+  form: UseFormReturn<Values>;
+}): ReactElement | null {
+  const { errors } = useFormState({ control: form.control });
+  if (Object.keys(errors).length === 0) return null;
+  if (Object.values(form.getValues()).flat().length <= FIELDS_ALWAYS_IN_VIEW) return null;
+  return <Notice tone="bad" title={i18n._('Check the fields marked above.')} />;
 }
 
 type ActionButtonProps = Omit<Parameters<typeof Button>[0], 'onPress' | 'busy'> & { action: Action };

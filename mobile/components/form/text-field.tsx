@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/layout';
 import { typeStyle } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { colours, space } from '@/constants/theme';
+import { colours, maxTextScales, space } from '@/constants/theme';
 import { isRightToLeft } from '@/locales/language';
 import { FieldFrame, type FieldProps, fieldStyles, useField } from './field';
 
@@ -21,13 +21,17 @@ export function Input({
   ...input
 }: TextInputProps & { label: string; invalid?: boolean }): ReactElement {
   const [revealed, setRevealed] = useState(false);
+  const [focused, setFocused] = useState(false);
   return (
-    <Inline style={[fieldStyles.box, invalid && fieldStyles.invalid]}>
+    <Inline style={[fieldStyles.box, focused && styles.focused, invalid && fieldStyles.invalid]}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colours.muted}
         maxLength={input.multiline ? LIMITS.noteLength : LIMITS.nameLength}
         secureTextEntry={secureTextEntry && !revealed}
+        maxFontSizeMultiplier={maxTextScales.lead}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         {...input}
         style={[
           typeStyle('lead', 'regular'),
@@ -83,6 +87,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  focused: { borderColor: colours.action },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
   leftToRight: { writingDirection: 'ltr', textAlign: 'left' },
   reveal: { alignItems: 'center', marginEnd: -space.sm },

@@ -17,7 +17,9 @@ export function CameraNotice({ problem }: { problem: CameraProblem | null }): Re
       tone="warning"
       icon="camera"
       title={i18n._('The camera is not allowed')}
-      detail={i18n._('This step needs a photo taken now. Allow the camera for this app, then try again.')}
+      detail={i18n._(
+        'This step needs a photo taken now. Allow the camera for this app, and storage if it is listed, then try again.',
+      )}
     >
       <Button compact label={i18n._('Open settings')} onPress={() => void openCameraSettings()} />
     </Notice>

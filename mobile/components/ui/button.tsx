@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colours, radii, space, tones } from '@/constants/theme';
+import { colours, radii, space, tones, TOUCH_SIZE } from '@/constants/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -26,7 +26,6 @@ interface ButtonProps extends Props {
   busy?: boolean;
   /** As wide as its label, for a header or a row of actions. */
   compact?: boolean;
-  grow?: boolean;
 }
 
 export function Button({
@@ -37,7 +36,6 @@ export function Button({
   disabled,
   busy,
   compact,
-  grow,
 }: ButtonProps): ReactElement {
   const { fill, text } = VARIANTS[variant];
   return (
@@ -46,12 +44,7 @@ export function Button({
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[
-        styles.button,
-        compact ? styles.compact : styles.full,
-        grow && styles.grow,
-        { backgroundColor: fill },
-      ]}
+      style={[styles.button, compact ? styles.compact : styles.full, { backgroundColor: fill }]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={text} />
@@ -94,8 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   full: { minHeight: 52, borderRadius: radii.button },
-  compact: { borderRadius: radii.full, flexShrink: 1 },
-  grow: { flex: 1 },
+  compact: { borderRadius: TOUCH_SIZE / 2, flexShrink: 1 },
   label: { flexShrink: 1 },
   round: { alignItems: 'center', borderRadius: radii.full },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colours, radii, space, tones } from '@/constants/theme';
+import { useLargeText } from '@/hooks/use-large-text';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -15,23 +16,24 @@ interface Props<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Two to four views of one thing. It sits on navy unless `onLight`. */
-export function Segmented<Value extends string>({
+interface TabLook {
+  list: StyleProp<ViewStyle>;
+  tab: ViewStyle;
+  equalWidths?: boolean;
+  chosenTab: ViewStyle;
+  text: string;
+  chosenText: string;
+}
+
+function TabList<Value extends string>({
   options,
   value,
   onChange,
-  onLight,
-}: Props<Value> & { onLight?: boolean }): ReactElement {
-  const look = onLight
-    ? { track: tones.neutral.fill, text: colours.body, chosenFill: colours.navy, chosenText: colours.onDark }
-    : {
-        track: colours.raisedOnDark,
-        text: colours.onDark,
-        chosenFill: colours.card,
-        chosenText: colours.navy,
-      };
+  look,
+}: Props<Value> & { look: TabLook }): ReactElement {
+  const wraps = useLargeText();
   return (
-    <View role="tablist" style={[styles.track, { backgroundColor: look.track }]}>
+    <View role="tablist" style={[styles.list, look.list, wraps && styles.wrapping]}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -40,7 +42,11 @@ export function Segmented<Value extends string>({
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && { backgroundColor: look.chosenFill }]}
+            style={[
+              look.tab,
+              chosen && look.chosenTab,
+              wraps ? styles.wrappingTab : look.equalWidths && styles.equalTab,
+            ]}
           >
             <Text weight="semibold" colour={chosen ? look.chosenText : look.text} centred>
               {option.label}
@@ -52,41 +58,63 @@ export function Segmented<Value extends string>({
   );
 }
 
-/** Filters above a list. They scroll sideways when there are many. */
-export function UnderlineFilter<Value extends string>({
-  options,
-  value,
-  onChange,
-}: Props<Value>): ReactElement {
+/** Two to four views of one thing. It sits on navy unless `onLight`. */
+export function Segmented<Value extends string>({
+  onLight,
+  ...tabs
+}: Props<Value> & { onLight?: boolean }): ReactElement {
+  return <TabList {...tabs} look={onLight ? LOOKS.onLight : LOOKS.onDark} />;
+}
+
+/** Filters above a list. They scroll sideways when there are many, but large text would hide most, so it wraps. */
+export function UnderlineFilter<Value extends string>(props: Props<Value>): ReactElement {
+  const tabs = <TabList {...props} look={LOOKS.underlined} />;
+  if (useLargeText()) return tabs;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filters}>
-      <View role="tablist" style={styles.filterRow}>
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={chosen}
-              onPress={() => onChange(option.value)}
-              style={[styles.filter, chosen && styles.chosenFilter]}
-            >
-              <Text weight="semibold" colour={chosen ? colours.hero : colours.muted} centred>
-                {option.label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.filters}
+    >
+      {tabs}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 3, borderRadius: radii.button },
-  segment: { flex: 1, paddingHorizontal: space.xs, borderRadius: radii.field },
+  list: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+  equalTab: { flex: 1 },
+  wrappingTab: { maxWidth: '100%' },
+  track: { padding: 3, borderRadius: radii.button },
+  segment: { flexGrow: 1, paddingHorizontal: space.xs, borderRadius: radii.field },
   filters: { flexGrow: 0, borderBottomWidth: 1, borderColor: colours.border },
-  filterRow: { flexDirection: 'row' },
   filter: { paddingHorizontal: space.md, borderBottomWidth: 2, borderColor: 'transparent' },
-  chosenFilter: { borderColor: colours.hero },
 });
+
+const LOOKS = {
+  onDark: {
+    list: [styles.track, { backgroundColor: colours.raisedOnDark }],
+    tab: styles.segment,
+    equalWidths: true,
+    chosenTab: { backgroundColor: colours.card },
+    text: colours.onDark,
+    chosenText: colours.navy,
+  },
+  onLight: {
+    list: [styles.track, { backgroundColor: tones.neutral.fill }],
+    tab: styles.segment,
+    equalWidths: true,
+    chosenTab: { backgroundColor: colours.navy },
+    text: colours.body,
+    chosenText: colours.onDark,
+  },
+  underlined: {
+    list: null,
+    tab: styles.filter,
+    chosenTab: { borderColor: colours.hero },
+    text: colours.muted,
+    chosenText: colours.hero,
+  },
+} satisfies Record<string, TabLook>;

@@ -28,11 +28,18 @@ export function Figures({ figures }: { figures: readonly Figure[] }): ReactEleme
 export function Fact({ label, value, strong }: Figure & { strong?: boolean }): ReactElement {
   const weight = strong ? 'bold' : 'regular';
   return (
-    <Inline accessible spread wrap>
+    <Inline accessible wrap style={styles.fact}>
       <Text weight={weight}>{label}</Text>
-      <Text weight={weight}>{value}</Text>
+      <Text weight={weight} style={styles.value}>
+        {value}
+      </Text>
     </Inline>
   );
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-start' }, figure: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-start' },
+  figure: { flexGrow: 1, maxWidth: '100%' },
+  fact: { rowGap: 0 },
+  value: { marginStart: 'auto' },
+});

@@ -17,16 +17,16 @@ export function Hero({ above, figure, below, pill, children }: Props): ReactElem
   return (
     <Stack style={styles.hero}>
       <View style={styles.disc} />
-      <Inline>
-        <Stack gap="none" grow>
-          <Caption colour={colours.mutedOnDark}>{above}</Caption>
-          <Text size="hero" weight="bold" colour={colours.onDark} maxFontSizeMultiplier={1.4}>
+      <Stack gap="none">
+        <Caption colour={colours.mutedOnDark}>{above}</Caption>
+        <Inline gap="xs" spread wrap>
+          <Text size="hero" weight="bold" colour={colours.onDark}>
             {figure}
           </Text>
-          <Caption colour={colours.mutedOnDark}>{below}</Caption>
-        </Stack>
-        <Pill {...pill} />
-      </Inline>
+          <Pill {...pill} />
+        </Inline>
+        <Caption colour={colours.mutedOnDark}>{below}</Caption>
+      </Stack>
       {children}
     </Stack>
   );

@@ -31,7 +31,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: 2,
     borderWidth: 1,
-    borderRadius: radii.full,
+    // Round on one line, and still clear of the words on several.
+    borderRadius: radii.hero,
   },
   label: { flexShrink: 1 },
 });

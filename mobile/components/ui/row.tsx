@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, type Tone } from '@/constants/theme';
+import { useLargeText } from '@/hooks/use-large-text';
 import { Icon, IconDisc, type IconName } from './icon';
 import { Card, Inline, Stack } from './layout';
 import { Pill, type PillProps } from './pill';
@@ -37,25 +38,28 @@ export function Row({
   onPress,
   children,
 }: RowProps): ReactElement {
+  // Large text needs the row's whole width, so the disc goes and the pill moves under the text.
+  const isLarge = useLargeText();
+  const marks = isLarge && pill ? [pill, ...tags] : tags;
   const content = (
     <Inline gap="md">
-      {leading ?? (icon && <IconDisc name={icon} tone={tone} />)}
+      {leading ?? (icon && !isLarge && <IconDisc name={icon} tone={tone} />)}
       <Stack gap="xs" grow>
         <View>
           {!!overline && <Caption>{overline}</Caption>}
           <Text weight="semibold">{title}</Text>
           {!!detail && <Caption>{detail}</Caption>}
         </View>
-        {tags.length > 0 && (
+        {marks.length > 0 && (
           <Inline gap="xs" wrap>
-            {tags.map((tag) => (
-              <Pill key={tag.label} {...tag} />
+            {marks.map((mark, index) => (
+              <Pill key={index} {...mark} />
             ))}
           </Inline>
         )}
         {children}
       </Stack>
-      {pill && (
+      {pill && !isLarge && (
         <View style={styles.pill}>
           <Pill {...pill} />
         </View>

@@ -30,11 +30,13 @@ export function ScreenTop({ title, back, action, top }: ScreenProps): ReactEleme
   return (
     <View style={[styles.navy, styles.overlapped]}>
       <Stack style={styles.top}>
-        <Inline gap="md" style={styles.titleRow}>
-          {back && <IconButton icon="arrow-back" label={i18n._('Back')} onPress={navigator.goBack} />}
-          <Text role="heading" size="title" weight="bold" colour={colours.onDark} style={styles.fill}>
-            {title}
-          </Text>
+        <Inline wrap>
+          <Inline gap="md" style={styles.titleRow}>
+            {back && <IconButton icon="arrow-back" label={i18n._('Back')} onPress={navigator.goBack} />}
+            <Text role="heading" size="title" weight="bold" colour={colours.onDark} style={styles.title}>
+              {title}
+            </Text>
+          </Inline>
           {action}
         </Inline>
         {top}
@@ -95,11 +97,11 @@ export const sheetStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colours.page },
-  fill: { flex: 1 },
   navy: { backgroundColor: colours.navy },
   overlapped: { marginBottom: space.gutter - radii.sheet },
   top: { padding: space.gutter, paddingBottom: space.md },
-  titleRow: { minHeight: TOUCH_SIZE },
+  titleRow: { flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_SIZE },
+  title: { flexShrink: 1 },
   sheetEdge: {
     height: radii.sheet,
     borderTopStartRadius: radii.sheet,

@@ -33,6 +33,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const locked = usePhoneState(({ signIn }) => signIn.locked);
   const [covered, setCovered] = useState(false);
+  const [room, setRoom] = useState<number>();
   useCoverSheet(true);
   return (
     <Modal
@@ -45,13 +46,18 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <GestureHandlerRootView style={styles.fill}>
+        <GestureHandlerRootView
+          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+          style={styles.fill}
+        >
           <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
-            topInset={insets.top + space.lg}
+            topInset={insets.top}
+            // The library ignores a move to the very top, which would leave a sheet under the keyboard.
+            maxDynamicContentSize={room && room - insets.top - space.lg}
             handleComponent={null}
             backgroundComponent={null}
             enableOverDrag={false}

@@ -8,11 +8,12 @@ import { dayLook, flagTag } from '@/components/attendance/looks';
 import { MomentPicker } from '@/components/form/moment-field';
 import { UnderlineFilter } from '@/components/ui/choices';
 import { Figures } from '@/components/ui/figures';
-import { Card, Inline, Stack } from '@/components/ui/layout';
+import { Card } from '@/components/ui/layout';
 import { ListScreen } from '@/components/ui/list-screen';
 import { Notice } from '@/components/ui/notice';
 import { CardRow } from '@/components/ui/row';
 import type { ScreenProps } from '@/components/ui/screen';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { Caption } from '@/components/ui/text';
 import { useDays } from '@/hooks/api/attendance';
 import { useConfig, useToday } from '@/hooks/auth/use-account';
@@ -53,18 +54,17 @@ function RangePicker({
         value={matching.pop()?.label}
         onChange={(chosen) => onChange(presets.find(({ label }) => label === chosen)?.range ?? range)}
       />
-      <Inline>
+      <SideBySide>
         {(['from', 'to'] as const).map((end) => (
-          <Stack key={end} grow>
-            <MomentPicker
-              mode="date"
-              label={end === 'from' ? i18n._('From') : i18n._('To')}
-              value={range[end]}
-              onChange={(date) => onChange(withEnd(range, end, date))}
-            />
-          </Stack>
+          <MomentPicker
+            key={end}
+            mode="date"
+            label={end === 'from' ? i18n._('From') : i18n._('To')}
+            value={range[end]}
+            onChange={(date) => onChange(withEnd(range, end, date))}
+          />
         ))}
-      </Inline>
+      </SideBySide>
     </Card>
   );
 }

@@ -13,14 +13,13 @@ import { type Punch, PUNCH_KINDS, type PunchKind } from '@workforce/core/punch';
 import { dateInZone, momentInZone, timeInZone } from '@workforce/core/zone';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { punchKindLabel } from '@/components/attendance/looks';
 import { SegmentField, SelectField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { MomentField } from '@/components/form/moment-field';
-import { Inline, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { newId } from '@/device/ids';
 import { useDays } from '@/hooks/api/attendance';
 import { useReports } from '@/hooks/api/reports';
@@ -175,21 +174,17 @@ export function ManualPunchSheet({
         label={i18n._('Punch')}
         options={PUNCH_KINDS.map((value) => ({ value, label: punchKindLabel(value) }))}
       />
-      <Inline gap="md" style={styles.moment}>
-        <Stack grow>
-          <MomentField control={control} name="date" mode="date" label={i18n._('Date')} required />
-        </Stack>
-        <Stack grow>
-          <MomentField
-            control={control}
-            name="time"
-            mode="time"
-            label={i18n._('Time')}
-            required
-            check={checkTime}
-          />
-        </Stack>
-      </Inline>
+      <SideBySide>
+        <MomentField control={control} name="date" mode="date" label={i18n._('Date')} required />
+        <MomentField
+          control={control}
+          name="time"
+          mode="time"
+          label={i18n._('Time')}
+          required
+          check={checkTime}
+        />
+      </SideBySide>
       {start.note && draft?.at === givenAt && <Notice tone="neutral" title={start.note} />}
       {untouchedDay && <DayChangeCard before={untouchedDay} after={untouchedDay} />}
       {draft && <DayPreview known={known} range={range} punch={draft} />}
@@ -197,5 +192,3 @@ export function ManualPunchSheet({
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ moment: { alignItems: 'flex-start' } });

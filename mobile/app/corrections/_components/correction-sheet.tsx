@@ -9,7 +9,8 @@ import { CheckField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { MomentField } from '@/components/form/moment-field';
 import { TextField } from '@/components/form/text-field';
-import { Inline, Stack } from '@/components/ui/layout';
+import { Stack } from '@/components/ui/layout';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
 import { colours } from '@/constants/theme';
 import { newId } from '@/device/ids';
@@ -43,19 +44,18 @@ function EndFields({ control, kind }: { control: Control<ProposalValues>; kind: 
     <Stack gap="xs">
       <CheckField control={control} name={`${kind}.proposed`} label={labels.choice} />
       {proposed && (
-        <Inline style={{ alignItems: 'flex-start' }}>
+        <SideBySide>
           {(['date', 'time'] as const).map((mode) => (
-            <Stack key={mode} grow>
-              <MomentField
-                control={control}
-                name={`${kind}.${mode}`}
-                mode={mode}
-                label={labels[mode]}
-                required
-              />
-            </Stack>
+            <MomentField
+              key={mode}
+              control={control}
+              name={`${kind}.${mode}`}
+              mode={mode}
+              label={labels[mode]}
+              required
+            />
           ))}
-        </Inline>
+        </SideBySide>
       )}
     </Stack>
   );

@@ -8,6 +8,7 @@ import { CaptureNotice } from '@/components/location/capture-notice';
 import { Button } from '@/components/ui/button';
 import { Inline } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { Text } from '@/components/ui/text';
 import { newId } from '@/device/ids';
 import { useEnqueue } from '@/hooks/api/writes';
@@ -75,11 +76,10 @@ export function PunchBar({ chosen, onClear, onPunched }: Props): ReactElement {
           onPress={onClear}
         />
       </Inline>
-      <Inline>
+      <SideBySide>
         {PUNCH_KINDS.map((kind) => (
           <Button
             key={kind}
-            grow
             icon={kind === 'in' ? 'log-in-outline' : 'log-out-outline'}
             label={crewPunchTitle({ kind, source })}
             busy={action.busy && working === kind}
@@ -87,7 +87,7 @@ export function PunchBar({ chosen, onClear, onPunched }: Props): ReactElement {
             onPress={() => punch(kind)}
           />
         ))}
-      </Inline>
+      </SideBySide>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconDisc } from '@/components/ui/icon';
 import { Card } from '@/components/ui/layout';
 import { Caption } from '@/components/ui/text';
@@ -7,17 +7,16 @@ import { Touchable } from '@/components/ui/touchable';
 import { colours, radii, space, tones } from '@/constants/theme';
 import { useConfig } from '@/hooks/auth/use-account';
 import { useFeatures } from '@/hooks/use-features';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useNavigator } from '@/hooks/use-routes';
 import { usePhoneState } from '@/store';
 import { formatNumber, joinFacts } from '@/utils/format';
-
-const LARGE_TEXT_SCALE = 1.25;
 
 export function TileGrid(): ReactElement {
   const config = useConfig();
   const navigator = useNavigator();
   const counts = usePhoneState(({ sync }) => sync.counts);
-  const width = useWindowDimensions().fontScale > LARGE_TEXT_SCALE ? '50%' : '25%';
+  const width = useLargeText() ? '50%' : '25%';
   const tiles = useFeatures()
     .flatMap((feature) => feature.tiles ?? [])
     .filter(({ isShown }) => isShown?.(config, counts) ?? true);

@@ -1,9 +1,8 @@
 import { i18n } from '@lingui/core';
 import { type ReactElement, useState } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { DraftLoader, DraftSheet } from '@/components/form/draft-sheet';
-import { ActionButton, useAction, useSubmit } from '@/components/form/submit';
-import { Notice } from '@/components/ui/notice';
+import { ActionButton, ErrorsAbove, useAction, useSubmit } from '@/components/form/submit';
 import { newId } from '@/device/ids';
 import { useEnqueue } from '@/hooks/api/writes';
 import { useDraftKeeper } from '@/hooks/use-draft-keeper';
@@ -30,7 +29,6 @@ function Questions({
   // Held, so that an edit which arrives while the sheet is open cannot move the questions.
   const [template] = useState(draft?.value.template ?? assigned.template);
   const form = useForm<Entries>({ defaultValues: startingEntries(template, draft) });
-  const { errors } = useFormState({ control: form.control });
   const keeper = useDraftKeeper(form, (values) => saveDraft(assigned.id, toDraft(template, values)));
   const keepForLater = useAction(async () => {
     if (await keeper.keep()) onClose();
@@ -49,7 +47,7 @@ function Questions({
       {template.fields.map((field, index) => (
         <Question key={field.key} field={field} index={index} control={form.control} keeper={keeper} />
       ))}
-      {errors.entries && <Notice tone="bad" title={i18n._('Check the answers marked above.')} />}
+      <ErrorsAbove form={form} />
       <ActionButton action={submit} icon="send-outline" label={i18n._('Submit')} />
       <ActionButton
         action={{ ...keepForLater, problem: keeper.problem }}

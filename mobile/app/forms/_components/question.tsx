@@ -46,7 +46,7 @@ export function Question({ field, index, control, keeper }: Props): ReactElement
     case 'number':
       return <TextField {...common} input={NUMBER_INPUT} />;
     case 'date':
-      return <MomentField {...common} mode="date" />;
+      return <MomentField {...common} mode="date" required={field.required} />;
     case 'select': {
       const options = (field.options ?? []).map((option) => ({
         value: option.value,

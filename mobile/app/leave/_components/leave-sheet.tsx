@@ -19,7 +19,8 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { MomentField } from '@/components/form/moment-field';
 import { TextField } from '@/components/form/text-field';
 import { Fact } from '@/components/ui/figures';
-import { Card, Inline, Stack } from '@/components/ui/layout';
+import { Card } from '@/components/ui/layout';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { Caption } from '@/components/ui/text';
 import { newId } from '@/device/ids';
 import { useTimeline } from '@/hooks/api/attendance';
@@ -105,30 +106,26 @@ export function LeaveSheet({ onClose }: { onClose: () => void }): ReactElement {
         options={ledger.types.map((option) => ({ value: option.id, label: localName(option) }))}
         required
       />
-      <Inline style={{ alignItems: 'flex-start' }}>
-        <Stack grow>
+      <SideBySide>
+        <MomentField
+          control={control}
+          name="start"
+          mode="date"
+          label={i18n._('Start date')}
+          required
+          check={(start) => (isInReach(start, today) ? undefined : i18n._('Check the year.'))}
+        />
+        {!asked.halfDay && (
           <MomentField
             control={control}
-            name="start"
+            name="end"
             mode="date"
-            label={i18n._('Start date')}
+            label={i18n._('End date')}
             required
-            check={(start) => (isInReach(start, today) ? undefined : i18n._('Check the year.'))}
+            check={(_, values) => checkEnd(values)}
           />
-        </Stack>
-        {!asked.halfDay && (
-          <Stack grow>
-            <MomentField
-              control={control}
-              name="end"
-              mode="date"
-              label={i18n._('End date')}
-              required
-              check={(_, values) => checkEnd(values)}
-            />
-          </Stack>
         )}
-      </Inline>
+      </SideBySide>
       <CheckField control={control} name="halfDay" label={i18n._('Half a day')} />
       {type && cost && (
         <Card gap="xs">

@@ -4,12 +4,11 @@ import { LIMITS } from '@workforce/core/limits';
 import { type Assignment, assignmentRota, WEEKDAYS } from '@workforce/core/rota';
 import { type ReactElement, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { CheckField, SelectField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { MomentField } from '@/components/form/moment-field';
 import { PeopleField } from '@/components/form/people-field';
-import { Inline, Stack } from '@/components/ui/layout';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { ReadPlaceholder } from '@/components/ui/states';
 import { useReports } from '@/hooks/api/reports';
 import { useConfig, useToday } from '@/hooks/auth/use-account';
@@ -96,20 +95,17 @@ export function AssignSheet({ range, onSaved, onClose }: Props): ReactElement {
         options={shifts.map((shift) => ({ value: shift.id, label: shiftText(shift) }))}
         check={(_, all) => (lacksShift(all) ? i18n._('Choose a shift.') : undefined)}
       />
-      <Inline style={styles.dates}>
-        <Stack grow>
-          <MomentField control={control} name="from" mode="date" label={i18n._('From')} />
-        </Stack>
-        <Stack grow>
-          <MomentField
-            control={control}
-            name="to"
-            mode="date"
-            label={i18n._('To')}
-            check={(_, all) => rangeProblem(all)}
-          />
-        </Stack>
-      </Inline>
+      <SideBySide>
+        <MomentField control={control} name="from" mode="date" label={i18n._('From')} required />
+        <MomentField
+          control={control}
+          name="to"
+          mode="date"
+          label={i18n._('To')}
+          required
+          check={(_, all) => rangeProblem(all)}
+        />
+      </SideBySide>
       <WeekdaysField control={control} name="offWeekdays" label={i18n._('Off days')} />
       <ReadPlaceholder read={reports} />
       <PeopleField
@@ -126,5 +122,3 @@ export function AssignSheet({ range, onSaved, onClose }: Props): ReactElement {
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ dates: { alignItems: 'flex-start' } });

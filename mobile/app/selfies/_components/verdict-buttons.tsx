@@ -2,7 +2,7 @@ import { i18n } from '@lingui/core';
 import type { Selfie } from '@workforce/core/selfies';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
-import { Inline } from '@/components/ui/layout';
+import { SideBySide } from '@/components/ui/side-by-side';
 
 export interface VerdictHandlers {
   onAccept: () => void;
@@ -16,13 +16,13 @@ export function VerdictButtons({
   onDispute,
 }: VerdictHandlers & { selfie: Selfie }): ReactElement {
   return (
-    <Inline>
+    <SideBySide>
       {review?.verdict !== 'disputed' && (
-        <Button grow variant="danger" icon="flag-outline" label={i18n._('Dispute')} onPress={onDispute} />
+        <Button variant="danger" icon="flag-outline" label={i18n._('Dispute')} onPress={onDispute} />
       )}
       {review?.verdict !== 'accepted' && (
-        <Button grow icon="checkmark" label={i18n._('Accept')} onPress={onAccept} />
+        <Button icon="checkmark" label={i18n._('Accept')} onPress={onAccept} />
       )}
-    </Inline>
+    </SideBySide>
   );
 }
