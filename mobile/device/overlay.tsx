@@ -5,6 +5,8 @@ import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 export interface OverlayProps {
   label: string;
   visible: boolean;
+  /** Something is open above it. The host can tell for itself. */
+  covered?: boolean;
   /** For the back button, and a screen reader's escape. */
   onClose: () => void;
   children: ReactNode;
@@ -36,6 +38,7 @@ export function Overlay(props: OverlayProps): ReactElement {
     <Modal
       visible={props.visible}
       aria-label={props.label}
+      aria-hidden={props.covered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

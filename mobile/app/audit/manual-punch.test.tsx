@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS, toInstant } from '@workforce/core/dates';
+import { Modal } from 'react-native';
 import { device, install, signIn, tap, type } from '@/testing/app';
 
 test('a phone with no screen lock, or a cancelled unlock, stores nothing and keeps the form', async () => {
@@ -20,6 +21,10 @@ test('a phone with no screen lock, or a cancelled unlock, stores nothing and kee
   await tap('Edit');
   fireEvent.press(await screen.findByRole('tab', { name: 'Out' }));
   await type('Reason', 'They were leaving');
+  await tap('Close');
+  await screen.findByText('Discard this?');
+  expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
+  await tap('Go back');
 
   await tap('Unlock and save');
   await screen.findByText(/^This needs a screen lock/);

@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { i18n } from '@lingui/core';
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radii, space } from '@/constants/theme';
+import { Overlay } from '@/device/overlay';
 import { usePhoneState } from '@/store';
 import { Button, IconButton } from './button';
 import { Inline, Stack } from './layout';
@@ -36,48 +37,38 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const [room, setRoom] = useState<number>();
   useCoverSheet(true);
   return (
-    <Modal
-      visible={!locked}
-      aria-label={title}
-      aria-hidden={covered}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <GestureHandlerRootView
-          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
-          style={styles.fill}
+    <Overlay label={title} visible={!locked} covered={covered} onClose={onClose}>
+      <GestureHandlerRootView
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        style={styles.backdrop}
+      >
+        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={insets.top}
+          // The library ignores a move to the very top, which would leave a sheet under the keyboard.
+          maxDynamicContentSize={room && room - insets.top - space.lg}
+          handleComponent={null}
+          backgroundComponent={null}
+          enableOverDrag={false}
+          enableContentPanningGesture={false}
         >
-          <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-          <BottomSheet
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            topInset={insets.top}
-            // The library ignores a move to the very top, which would leave a sheet under the keyboard.
-            maxDynamicContentSize={room && room - insets.top - space.lg}
-            handleComponent={null}
-            backgroundComponent={null}
-            enableOverDrag={false}
-            enableContentPanningGesture={false}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.surface}>
-              <Stack style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
-                <Inline>
-                  <Text role="heading" size="title" weight="bold" style={styles.fill}>
-                    {title}
-                  </Text>
-                  <IconButton icon="close" variant="secondary" label={i18n._('Close')} onPress={onClose} />
-                </Inline>
-                <CoverContext value={setCovered}>{children}</CoverContext>
-              </Stack>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
-    </Modal>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.surface}>
+            <Stack style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+              <Inline>
+                <Text role="heading" size="title" weight="bold" style={styles.fill}>
+                  {title}
+                </Text>
+                <IconButton icon="close" variant="secondary" label={i18n._('Close')} onPress={onClose} />
+              </Inline>
+              <CoverContext value={setCovered}>{children}</CoverContext>
+            </Stack>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Overlay>
   );
 }
 
