@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { summarise } from './attendance';
+import { addDays, datesIn } from './dates';
 import { newPunch } from './punch';
 import { daysOf, moment, punch, shift } from './testing/timeline';
 
@@ -190,6 +191,14 @@ describe('a forgotten clock-out', () => {
 
   test('does not swallow the next in', () => {
     expect(twoDays([`in ${MON} 09:00`, ...on(TUE, 'in 09:05', 'out 17:05')])).toEqual(openThenFull);
+  });
+
+  test.each([1, 3, 4, 5, 9])('closed %i days later, its out shows on one day, whatever the range', (gap) => {
+    const range = { from: MON, to: addDays(MON, gap) };
+    const punches = [`in ${MON} 09:00`, `out ${range.to} 09:04`];
+    const whole = daysOf({ ...range, punches });
+    expect(datesIn(range).flatMap((from) => daysOf({ from, punches }))).toEqual(whole);
+    expect(whole.flatMap((day) => day.punches)).toHaveLength(2);
   });
 
   test('counts 0 even with project switches inside', () => {

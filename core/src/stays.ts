@@ -133,6 +133,12 @@ export function traceStays<Facts extends PunchFacts>(
     return { punch, mark, date: followsLast ? last.date : workDateAt(ms, windows, rules.timezone) };
   }
 
+  /** Days later, neither date's context holds both punches, so the `out` has to stand on its own day. */
+  function placePastLimit(punch: Facts, ms: number, { date }: Stay): PlacedPunch<Facts> {
+    const alone = placeUncounted(punch, ms, 'out_without_in');
+    return alone.date < addDays(date, CONTEXT_DAYS) ? { punch, date, mark: 'past_limit' } : alone;
+  }
+
   function place(punch: Facts, ms: number): PlacedPunch<Facts> {
     if (punch.voided) return placeUncounted(punch, ms, 'voided');
     if (punch.supersededBy) return placeUncounted(punch, ms, 'superseded');
@@ -146,7 +152,7 @@ export function traceStays<Facts extends PunchFacts>(
       }
       if (!open) return placeUncounted(punch, ms, 'out_without_in');
       open.over = true;
-      if (ms > open.deadline) return { punch, date: open.date, mark: 'past_limit' };
+      if (ms > open.deadline) return placePastLimit(punch, ms, open);
       open.end = ms;
       return { punch, date: open.date, mark: null };
     }

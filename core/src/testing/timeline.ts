@@ -1,9 +1,9 @@
 import { attendanceDays } from '../attendance';
-import { widenRange } from '../dates';
+import { rangeHolds, widenRange } from '../dates';
 import { plansIn } from '../plan';
 import { newPunch } from '../punch';
 import { CONTEXT_DAYS } from '../stays';
-import { momentInZone } from '../zone';
+import { dateInZone, momentInZone } from '../zone';
 
 export const RULES = { timezone: 'Asia/Riyadh', maxShiftHours: 16, graceMin: 0 };
 
@@ -28,7 +28,7 @@ export function punch(text, fields = {}, zone = RULES.timezone) {
   return newPunch({ id: text, userId: 'worker', kind, at, source: 'self', receivedAt: at, ...fields });
 }
 
-/** The days of a range by date. `schedule` maps a date to its shift, or to 'off'. */
+/** The days of a range, from what the server would load for it. `schedule` maps a date to its shift, or to 'off'. */
 export function daysOf({
   from,
   to = from,
@@ -43,9 +43,12 @@ export function daysOf({
   const entries = Object.entries(schedule).map(([date, planned]) =>
     planned === 'off' ? { date, shift: null, isOff: true } : { date, shift: planned, isOff: false },
   );
+  const context = widenRange({ from, to }, CONTEXT_DAYS);
   const timeline = {
-    punches: punches.map((each) => (typeof each === 'string' ? punch(each, {}, allRules.timezone) : each)),
-    plans: plansIn(widenRange({ from, to }, CONTEXT_DAYS), { entries, holidays, leave }),
+    punches: punches
+      .map((each) => (typeof each === 'string' ? punch(each, {}, allRules.timezone) : each))
+      .filter(({ at }) => rangeHolds(context, dateInZone(Date.parse(at), allRules.timezone))),
+    plans: plansIn(context, { entries, holidays, leave }),
   };
   return attendanceDays(
     { from, to },
