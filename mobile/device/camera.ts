@@ -5,35 +5,42 @@ import {
   launchCameraAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import type { Lens, Shot } from './camera-types';
+import { errorCode } from './error-code';
 
-/** iOS answers while its camera is still sliding away, and cannot present a sheet until that has ended. */
-const IOS_DISMISSAL_MS = 600;
+/** The file module that ships inside `expo`. */
+const files = requireOptionalNativeModule<{
+  cacheDirectory: string;
+  deleteAsync(uri: string, options: { idempotent: boolean }): Promise<void>;
+}>('ExponentFileSystem');
+
+export async function discardFile(uri: string): Promise<void> {
+  await files?.deleteAsync(uri, { idempotent: true });
+}
+
+/** An app that is ended with the camera open leaves the full picture behind, which could pass for the next one. */
+const discardEarlierShots = (): Promise<void> =>
+  discardFile(`${files?.cacheDirectory}ImagePicker`).catch(() => undefined);
 
 /** Only ever the camera: nothing in the app opens the gallery. On Android the lens is a hint. */
 export async function shoot(lens: Lens): Promise<Shot | 'cancelled' | 'denied'> {
   if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
-  const { assets } = await launchCameraAsync({ mediaTypes: ['images'], cameraType: CameraType[lens] });
-  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_MS));
-  return assets?.[0] ?? 'cancelled';
+  await discardEarlierShots();
+  try {
+    const { assets } = await launchCameraAsync({ mediaTypes: ['images'], cameraType: CameraType[lens] });
+    return assets?.[0] ?? 'cancelled';
+  } catch (error) {
+    // Up to Android 9, the library goes on to ask for storage, and fails without it.
+    if (errorCode(error) === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
+    throw error;
+  }
 }
 
-/** The shot that Android held back because it had ended the app while the camera was open. */
+/** The shot that Android held back because it had ended the app's activity while the camera was open. */
 export async function leftoverShot(): Promise<Shot | null> {
-  const result = await getPendingResultAsync();
+  const result = await getPendingResultAsync().catch(() => null);
   return (result && 'assets' in result && result.assets?.[0]) || null;
-}
-
-interface FileSystemModule {
-  deleteAsync(uri: string, options: { idempotent: boolean }): Promise<void>;
-}
-
-/** Removes a picture from the app's cache folder, with the file module that ships inside `expo`. */
-export async function discardFile(uri: string): Promise<void> {
-  await requireOptionalNativeModule<FileSystemModule>('ExponentFileSystem')?.deleteAsync(uri, {
-    idempotent: true,
-  });
 }
 
 export const openCameraSettings = (): Promise<void> => Linking.openSettings();

@@ -19,12 +19,16 @@ const ROOM_FOR_PINS = {
   paddingBottom: PIN_SIZE.height,
 };
 
+let startedWith: string | null = null;
+
 async function startMapbox(token: string): Promise<Mapbox> {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Without a token, none of its code may run.
   const mapbox = require('@rnmapbox/maps') as Mapbox;
-  // On Android, turning telemetry off builds a map view, which needs the token first.
+  if (token === startedWith) return mapbox;
+  // On Android, turning telemetry off builds a map view, which needs the token first and is never destroyed.
   await mapbox.setAccessToken(token);
   mapbox.setTelemetryEnabled(false);
+  startedWith = token;
   return mapbox;
 }
 

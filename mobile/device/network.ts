@@ -1,13 +1,14 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import type { Transport } from '@/offline/http';
 import { photoUri } from '@/offline/photos';
 
 // Left alone, the library polls a third party's host to learn whether the internet is reachable.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** Calls the listener at once, and on every change. */
+/** Calls the listener as soon as the state is known, and on every change. */
 export function watchConnection(listener: (connected: boolean) => void): () => void {
-  return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  // `isConnected` is false on any kind of network that the library cannot name, such as USB or satellite.
+  return NetInfo.addEventListener(({ type }) => listener(type !== NetInfoStateType.none));
 }
 
 export const transport: Transport = {

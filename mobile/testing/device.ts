@@ -6,12 +6,16 @@ export function resetDevice(fields) {
   Object.assign(device, {
     language: 'en',
     connected: true,
+    networkType: 'cellular',
     connectionListeners: new Set(),
     keychain: new Map(),
     locationOn: true,
-    locationPermission: { granted: true },
+    /** True, false or 'approximate'. */
+    locationAllowed: true,
+    /** What the permission dialog changes that to, if anything. */
+    locationAnswer: null,
     cameraAllowed: true,
-    /** What the camera gives next: `{ base64, width, height }`, or null to cancel. */
+    /** What the camera gives next: `{ base64, width, height }`, null to cancel, or an error's `{ code }`. */
     shot: null,
     /** The shot that Android kept after ending the app. */
     leftoverShot: null,
@@ -20,6 +24,9 @@ export function resetDevice(fields) {
     files: new Map(),
     screenLock: true,
     unlocks: true,
+    prompts: [],
+    promptUnanswered: false,
+    databaseOpenings: 0,
     reloads: 0,
     ...fields,
   });

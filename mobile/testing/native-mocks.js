@@ -7,6 +7,7 @@ for (const name of ['PluralRules', 'Locale', 'RelativeTimeFormat', 'ListFormat']
 delete Array.prototype.toSorted;
 
 const mockDevice = require('./device').device;
+const mockIsAndroid = () => require('react-native').Platform.OS === 'android';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
@@ -25,16 +26,30 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => mockDevice.openDatabase() }));
+jest.mock('expo-sqlite', () => ({
+  async openDatabaseAsync(_, { useNewConnection } = {}) {
+    // Android shares one handle between openings, and frees it when the first of them is collected.
+    if (mockIsAndroid() && mockDevice.databaseOpenings++ > 0 && !useNewConnection)
+      throw new Error('java.lang.NullPointerException');
+    return mockDevice.openDatabase();
+  },
+}));
 jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: mockDevice.language }] }));
 jest.mock('expo-updates', () => ({ reloadAsync: async () => mockDevice.reloads++ }));
+const mockFileSystem = {
+  cacheDirectory: 'file:///cache/',
+  async deleteAsync(uri) {
+    for (const file of mockDevice.files.keys())
+      if (file === uri || file.startsWith(`${uri}/`)) mockDevice.files.delete(file);
+  },
+};
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   reloadAppAsync: async () => mockDevice.reloads++,
   requireOptionalNativeModule: (name) =>
     name === 'ExponentFileSystem'
-      ? { deleteAsync: async (uri) => void mockDevice.files.delete(uri) }
+      ? mockFileSystem
       : jest.requireActual('expo').requireOptionalNativeModule(name),
 }));
 jest.mock('@/device/ids', () => ({ newId: require('node:crypto').randomUUID }));
@@ -48,29 +63,58 @@ jest.mock('expo-secure-store', () => ({
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },
   getEnrolledLevelAsync: async () => Number(mockDevice.screenLock),
-  authenticateAsync: async () =>
-    mockDevice.unlocks ? { success: true } : { success: false, error: 'user_cancel' },
-}));
-
-jest.mock('expo-location', () => ({
-  Accuracy: { High: 4 },
-  hasServicesEnabledAsync: async () => mockDevice.locationOn,
-  getForegroundPermissionsAsync: async () => mockDevice.locationPermission,
-  requestForegroundPermissionsAsync: async () => mockDevice.locationPermission,
-  async getCurrentPositionAsync() {
-    const { lat, lng, accuracy = 8, ageMs = 0, mocked } = mockDevice.position;
-    return { coords: { latitude: lat, longitude: lng, accuracy }, timestamp: Date.now() - ageMs, mocked };
+  async authenticateAsync(options) {
+    if (mockDevice.promptUnanswered) return { success: false, error: 'app_cancel' };
+    mockDevice.prompts.push(options);
+    return mockDevice.unlocks ? { success: true } : { success: false, error: 'user_cancel' };
+  },
+  async cancelAuthenticate() {
+    if (!mockIsAndroid()) throw new Error('Not available on iOS');
+    mockDevice.promptUnanswered = false;
   },
 }));
 
-function mockSaveFile(picture) {
-  const uri = `file:///cache/${require('node:crypto').randomUUID()}.jpg`;
+jest.mock('expo-location', () => {
+  function permission() {
+    const { locationAllowed } = mockDevice;
+    const isRough = locationAllowed === 'approximate';
+    const details = mockIsAndroid()
+      ? { android: { accuracy: locationAllowed ? (isRough ? 'coarse' : 'fine') : 'none' } }
+      : { ios: { accuracy: isRough ? 'reduced' : 'full' } };
+    return { granted: !!locationAllowed, ...details };
+  }
+  return {
+    Accuracy: { High: 4 },
+    hasServicesEnabledAsync: async () => mockDevice.locationOn,
+    getForegroundPermissionsAsync: async () => permission(),
+    async requestForegroundPermissionsAsync() {
+      mockDevice.locationAllowed = (await mockDevice.locationAnswer) ?? mockDevice.locationAllowed;
+      return permission();
+    },
+    async getCurrentPositionAsync() {
+      const { lat, lng, accuracy = 8, ageMs = 0, mocked = false } = mockOrThrow(mockDevice.position);
+      const coords = { latitude: lat, longitude: lng, accuracy };
+      return { coords, timestamp: Date.now() - ageMs, ...(mockIsAndroid() && { mocked }) };
+    },
+  };
+});
+
+function mockOrThrow(answer) {
+  if (answer?.code) throw Object.assign(new Error('The call has been rejected'), answer);
+  return answer;
+}
+
+function mockSaveFile(folder, picture) {
+  const uri = `${mockFileSystem.cacheDirectory}${folder}/${require('node:crypto').randomUUID()}.jpg`;
   mockDevice.files.set(uri, picture);
   return { ...picture, uri };
 }
 
 jest.mock('expo-image-picker', () => {
-  const resultOf = (shot) => ({ canceled: !shot, assets: shot && [mockSaveFile(shot)] });
+  const resultOf = (shot) => ({
+    canceled: !shot,
+    assets: shot && [mockSaveFile('ImagePicker', mockOrThrow(shot))],
+  });
   return {
     CameraType: { front: 'front', back: 'back' },
     requestCameraPermissionsAsync: async () => ({ granted: mockDevice.cameraAllowed }),
@@ -98,18 +142,27 @@ jest.mock('expo-image-manipulator', () => ({
           const scale = width ? width / picture.width : height / picture.height;
           picture = { ...picture, width: picture.width * scale, height: picture.height * scale };
         },
-        renderAsync: async () => ({ ...picture, release() {}, saveAsync: async () => mockSaveFile(picture) }),
+        renderAsync: async () => ({
+          ...picture,
+          release() {},
+          saveAsync: async () => mockSaveFile('ImageManipulator', picture),
+        }),
       };
     },
   },
 }));
 
 jest.mock('@react-native-community/netinfo', () => ({
+  NetInfoStateType: { none: 'none' },
   configure: jest.fn(),
   addEventListener(listener) {
-    mockDevice.connectionListeners.add(listener);
-    listener({ isConnected: mockDevice.connected });
-    return () => mockDevice.connectionListeners.delete(listener);
+    function report() {
+      const type = mockDevice.connected ? mockDevice.networkType : 'none';
+      listener({ type, isConnected: type !== 'none' && type !== 'unknown' });
+    }
+    mockDevice.connectionListeners.add(report);
+    void Promise.resolve().then(report);
+    return () => mockDevice.connectionListeners.delete(report);
   },
 }));
 

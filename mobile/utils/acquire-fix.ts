@@ -7,6 +7,8 @@ import type { LocationAccess, Reading } from '@/device/location-types';
 export const SEARCH_MS = 45 * SECOND_MS;
 const PAUSE_MS = SECOND_MS;
 const STEADY_LAG_MS = 10 * SECOND_MS;
+/** Google Play services also refuse a read while they restart. */
+const REFUSALS_TO_GIVE_UP = 3;
 
 export interface Fix extends Position {
   mocked: boolean;
@@ -14,7 +16,7 @@ export interface Fix extends Position {
   takenAt: number;
 }
 
-export type FixProblem = Exclude<LocationAccess, 'granted'> | 'weak_signal';
+export type FixProblem = Exclude<LocationAccess, 'granted'> | 'unsupported' | 'weak_signal';
 
 export type FixResult = { fix: Fix; problem?: never } | { fix?: never; problem: FixProblem };
 
@@ -40,19 +42,14 @@ function timeTaken(reading: Arrival, previous: Arrival | null): number {
   return isLive ? reading.arrivedAt : reading.timestamp;
 }
 
-async function search(
-  { ask = true, signal, onRoughReading }: Search,
-  isOver: () => boolean,
-): Promise<FixResult> {
+async function search({ signal, onRoughReading }: Search, isOver: () => boolean): Promise<FixResult> {
   let previous: Arrival | null = null;
-  for (
-    let access = await locationAccess(ask);
-    !isOver() && !signal?.aborted;
-    access = await locationAccess(false)
-  ) {
-    if (access !== 'granted') return { problem: access };
+  let refusals = 0;
+  while (!isOver() && !signal?.aborted) {
     const reading = await readPosition().catch(() => null);
-    if (reading) {
+    refusals = reading === 'refused' ? refusals + 1 : 0;
+    if (refusals === REFUSALS_TO_GIVE_UP) return { problem: 'unsupported' };
+    if (reading && reading !== 'refused') {
       const arrival = { ...reading, arrivedAt: Date.now() };
       const { lat, lng, accuracyM, mocked } = reading;
       const fix = { lat, lng, accuracyM, mocked, takenAt: timeTaken(arrival, previous) };
@@ -61,12 +58,13 @@ async function search(
       previous = arrival;
     }
     await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+    const access = await locationAccess(false);
+    if (access !== 'granted') return { problem: access };
   }
   return { problem: 'weak_signal' };
 }
 
-/** Reads the position until one is fresh and accurate enough for a punch. Always ends within `SEARCH_MS`. */
-export function acquireFix(options: Search = {}): Promise<FixResult> {
+function searchInTime(options: Search): Promise<FixResult> {
   return new Promise((resolve) => {
     let over = false;
     const end = (result: FixResult = { problem: 'weak_signal' }): void => {
@@ -77,4 +75,13 @@ export function acquireFix(options: Search = {}): Promise<FixResult> {
     const deadline = setTimeout(end, SEARCH_MS);
     search(options, () => over).then(end, () => end());
   });
+}
+
+/**
+ * Reads the position until one is fresh and accurate enough for a punch. Never rejects, and ends within
+ * `SEARCH_MS` of the answer to any permission dialog.
+ */
+export async function acquireFix(options: Search = {}): Promise<FixResult> {
+  const access = await locationAccess(options.ask ?? true).catch((): FixProblem => 'weak_signal');
+  return access === 'granted' ? searchInTime(options) : { problem: access };
 }

@@ -5,6 +5,8 @@ import { useVisible } from '@/hooks/use-visible';
 import { acquireFix, type Fix, type FixProblem } from '@/utils/acquire-fix';
 
 const RENEW_MS = 10 * SECOND_MS;
+/** With no network to help it, GPS can need minutes of unbroken listening for its first fix. */
+const SEARCH_ON_MS = SECOND_MS;
 
 export interface FixState {
   fix?: Fix;
@@ -36,9 +38,11 @@ export function useLiveFix(): FixState & { retry: () => void } {
         if (!signal.aborted) setState((known) => ({ ...known, roughAccuracyM }));
       };
       const result = await acquireFix({ ask, signal, onRoughReading });
+      // With location off nobody was asked, and iOS has no setting for an app that never asked.
+      if (result.problem === 'off') mayAsk.current ||= ask;
       if (signal.aborted) return;
       setState(result);
-      if (result.problem !== 'weak_signal') timer = setTimeout(() => void renew(), RENEW_MS);
+      timer = setTimeout(() => void renew(), result.problem === 'weak_signal' ? SEARCH_ON_MS : RENEW_MS);
     }
 
     void renew();
