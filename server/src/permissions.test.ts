@@ -8,7 +8,8 @@ import { GATE, riyadh } from './testing/test-server';
 const CALLERS = ['worker', 'colleague', 'supervisor', 'overseer', 'manager', 'stranger', 'admin'];
 const SELF = ['worker'];
 const LEADS = ['supervisor', 'manager'];
-const SIGHT = [...SELF, ...LEADS, 'admin'];
+const MENDERS = [...LEADS, 'admin'];
+const SIGHT = [...SELF, ...MENDERS];
 const ROSTERERS = ['manager', 'admin'];
 
 const DAY = '2026-05-25';
@@ -83,12 +84,12 @@ const AIMED = {
   'GET /media/{id}': [SIGHT, (w) => [`/media/${w.selfieFileId}`]],
   'GET /media/{id}/inline': [SIGHT, (w) => [`/media/${w.selfieFileId}/inline`]],
   'GET /forms/{id}': [SIGHT, (w) => [`/forms/${w.form}`]],
-  'POST /punches': [LEADS, (w) => ['/punches', { ...w.manualPunch, at: riyadh('2026-05-21 08:00') }]],
+  'POST /punches': [MENDERS, (w) => ['/punches', { ...w.manualPunch, at: riyadh('2026-05-21 08:00') }]],
   'POST /punches/{id}/edit': [
-    LEADS,
+    MENDERS,
     (w) => [`/punches/${w.manual}/edit`, { version: 1, reason: 'Typo', kind: 'out' }],
   ],
-  'POST /punches/{id}/void': [LEADS, (w) => [`/punches/${w.manual}/void`, { version: 1, reason: 'Typo' }]],
+  'POST /punches/{id}/void': [MENDERS, (w) => [`/punches/${w.manual}/void`, { version: 1, reason: 'Typo' }]],
   'POST /crew/punches': [LEADS, (w) => ['/crew/punches', { ...w.here, kind: 'out', userIds: [w.userId] }]],
   'POST /selfies/verdicts': [
     [...LEADS, 'admin'],

@@ -36,7 +36,7 @@ export const punchesFeature: Feature = {
     );
     api.write(
       '/punches/:id/void',
-      { summary: 'Void a manual or crew punch', params: idParams, body: voidPunchSchema },
+      { summary: 'Void a manual, crew or flagged punch', params: idParams, body: voidPunchSchema },
       (context) => voidPunch(context, context.params.id, context.body),
     );
   },

@@ -76,12 +76,14 @@ describe('entering', () => {
     expect((await enterNow('2026-05-26 10:00')).code).toBe('future_time');
   });
 
-  test('only the line above may enter, edit or void, and never for themselves', async () => {
+  test('only the line above and admins may enter, edit or void, and never for themselves', async () => {
     const { server, manager, supervisor, worker, stranger, enter } = await workedDay();
     expect((await enter(supervisor, { userId: supervisor.id })).code).toBe('forbidden');
     expect((await enter(supervisor, { userId: manager.id })).code).toBe('forbidden');
+    expect((await enter(server.admin, { userId: server.admin.id })).code).toBe('forbidden');
+    expect((await enter(server.admin, { userId: manager.id })).body.enteredBy).toBe(server.admin.id);
     const { body } = await enter(manager);
-    for (const actor of [worker, stranger, server.admin]) {
+    for (const actor of [worker, stranger]) {
       expect((await enter(actor)).code).toBe('forbidden');
       for (const change of ['edit', 'void']) {
         expect((await actor.post(`/punches/${body.id}/${change}`, { version: 1, reason: 'x' })).code).toBe(

@@ -16,7 +16,7 @@ import { type AuditNote, changeAuditedPunch, createAuditedPunches } from '../aud
 import type { Context } from '../http/api';
 import { instant, requiredNote, uuid } from '../http/fields';
 import { againstRules, forbidden, notFound } from '../http/refusal';
-import { requireActsFor } from '../people/access';
+import { requireSight } from '../people/access';
 import { loadPunches, toPunch } from './queries';
 
 const kind = z.enum(PUNCH_KINDS);
@@ -38,9 +38,10 @@ export const voidPunchSchema = z.object({
 
 export const editPunchSchema = voidPunchSchema.extend({ kind: kind.optional(), at: instant.optional() });
 
+/** An admin may mend anyone else's day, since nobody stands above the top of a reporting line. */
 async function requireOthersPunch(context: Context, userId: string): Promise<void> {
   if (userId === context.actor.id) throw forbidden('Nobody enters or changes a punch of their own.');
-  await requireActsFor(context, userId);
+  await requireSight(context, userId);
 }
 
 async function checkMoment({ db, now }: Context, punch: Punch, { phoneAt }: AuditNote): Promise<void> {
