@@ -85,7 +85,7 @@ export function leaveCost(plans: readonly DayPlan[], halfDay: boolean, org: Pick
   return { days: sumOf(Object.values(daysByYear), (days) => days), daysByYear };
 }
 
-export function overlapsLeave({ requests }: LeaveLedger, asked: Pick<LeaveAsked, 'start' | 'end'>): boolean {
+function overlapsLeave({ requests }: LeaveLedger, asked: Pick<LeaveAsked, 'start' | 'end'>): boolean {
   return requests.some(
     ({ status, start, end }) =>
       (status === 'pending' || status === 'approved') && start <= asked.end && asked.start <= end,

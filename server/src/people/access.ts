@@ -41,7 +41,7 @@ export async function reportsOf({ db, actor }: Asking): Promise<User[]> {
 }
 
 /** Whether the person is one of `reportsOf` the actor. Never true of the actor themselves. */
-export async function actsFor({ db, actor }: Asking, userId: string): Promise<boolean> {
+async function actsFor({ db, actor }: Asking, userId: string): Promise<boolean> {
   if (actor.role === 'employee') return false;
   const stepsAbove = (await lineUpFrom(db, userId)).findIndex(({ id }) => id === actor.id);
   return actor.role === 'manager' ? stepsAbove > 0 : stepsAbove === 1;
