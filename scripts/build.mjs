@@ -28,6 +28,9 @@ const parts = {
       platform: 'node',
       format: 'esm',
       target: 'node20',
+      // Node keeps the source in memory. Names stay, for stack traces.
+      minifyWhitespace: true,
+      lineLimit: 200,
       loader: { '.html': 'text' },
       // Only packages with native code are installed beside the bundle.
       external: [...Object.keys(dependencies), 'pg-native'],

@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { inject, onTestFinished } from 'vitest';
 import { postgresEngine } from '../database/engines';
-import { administer, MIGRATED_TEMPLATE, urlOf } from './postgres-cluster';
+import { administer, MIGRATED_TEMPLATE } from './postgres-cluster';
+import { urlOf } from './postgres-programs';
 import { createTestServer } from './test-server';
 
 const socketFolder = inject('postgresSocket');
