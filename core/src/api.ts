@@ -1,4 +1,4 @@
-import type { Instant } from './dates';
+import type { Instant, IsoDate } from './dates';
 import type { User } from './organisation';
 
 /** Stands on every reply, so that the app can tell this server from a proxy or a Wi-Fi login page. */
@@ -36,8 +36,12 @@ export interface Receipted {
 /** The reply of `GET /pulse`, the one small call that an idle phone repeats. */
 export interface Pulse {
   serverTime: Instant;
-  /** Differs whenever something that this user reads has changed. */
+  /** Differs whenever something that this user reads has changed, other than by their own clocking. */
   revision: string;
+  /** How many of this user's punches bear on last month, this one and the next, by the month's first date. */
+  punchCounts: Record<IsoDate, number>;
   /** How many things wait for this user, by kind. */
   counts: Record<string, number>;
+  /** Many phones are calling at once, so this one should leave reading ahead to a later pulse. */
+  busy: boolean;
 }

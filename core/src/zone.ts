@@ -1,5 +1,7 @@
 import {
+  addDays,
   type ClockTime,
+  type DateRange,
   DAY_MS,
   type IsoDate,
   MINUTE_MS,
@@ -72,6 +74,11 @@ export function momentInZone(date: IsoDate, time: ClockTime, zone: string): numb
   if (offsetAt(wall - earlier, zone) === earlier) return wall - earlier;
   const later = offsetAt(wall + DAY_MS, zone);
   return offsetAt(wall - later, zone) === later ? wall - later : wall - earlier;
+}
+
+/** From the range's first moment up to, and not including, the first moment after it. */
+export function spanInZone({ from, to }: DateRange, zone: string): { start: number; end: number } {
+  return { start: momentInZone(from, '00:00', zone), end: momentInZone(addDays(to, 1), '00:00', zone) };
 }
 
 export function isTimeZone(zone: string): boolean {

@@ -1,10 +1,10 @@
 import { type AttendanceDay, attendanceDays, type Timeline } from '@workforce/core/attendance';
 import { groupInto, inChunks } from '@workforce/core/collections';
-import { addDays, type DateRange, rangeHolds, widenRange } from '@workforce/core/dates';
+import { type DateRange, rangeHolds, widenRange } from '@workforce/core/dates';
 import { LIMITS } from '@workforce/core/limits';
 import { type DayPlan, isWorkingDay, plansIn } from '@workforce/core/plan';
 import { CONTEXT_DAYS } from '@workforce/core/stays';
-import { momentInZone } from '@workforce/core/zone';
+import { spanInZone } from '@workforce/core/zone';
 import type { Context } from '../http/api';
 import { loadLeaveDays } from '../leave/queries';
 import { loadPunches } from '../punches/queries';
@@ -42,10 +42,8 @@ export async function loadTimelines(
   userIds: readonly string[],
   range: DateRange,
 ): Promise<Map<string, Timeline>> {
-  const { timezone } = source.setup.org;
   const wide = widenRange(range, CONTEXT_DAYS);
-  const start = momentInZone(wide.from, '00:00', timezone);
-  const end = momentInZone(addDays(wide.to, 1), '00:00', timezone);
+  const { start, end } = spanInZone(wide, source.setup.org.timezone);
   const timelines = new Map<string, Timeline>();
   for (const ids of inChunks(userIds, LIMITS.peoplePerCall)) {
     const punches = groupInto(await loadPunches(source.db, ids, start, end), ownerOf);

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { inChunks } from '@workforce/core/collections';
-import { type Db, ROWS_PER_INSERT } from '../database/tables';
+import { insertRows } from '../database/insert-rows';
+import type { Db } from '../database/tables';
 import type { AuditRow } from './tables';
 
 export type ChainHead = Pick<AuditRow, 'seq' | 'hash'>;
@@ -43,7 +43,5 @@ export async function appendEntries(db: Db, entries: readonly UnchainedRow[]): P
     head = { seq, hash: hashEntry(head.hash, { ...entry, seq }) };
     return { ...entry, ...head };
   });
-  for (const chunk of inChunks(rows, ROWS_PER_INSERT)) {
-    await db.insertInto('auditEntries').values(chunk).execute();
-  }
+  await insertRows(db, 'auditEntries', rows);
 }

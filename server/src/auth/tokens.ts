@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
 import type { TokenPair } from '@workforce/core/api';
 import { DAY_MS, MINUTE_MS, toInstant } from '@workforce/core/dates';
 import type { Db } from '../database/tables';
@@ -6,7 +6,7 @@ import type { Db } from '../database/tables';
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
 const REFRESH_LIFE_MS = 180 * DAY_MS;
 
-export const hashOf = (secret: string): string => createHash('sha256').update(secret).digest('base64url');
+export const hashOf = (secret: string): string => hash('sha256', secret, 'base64url');
 
 const newToken = (): string => randomBytes(32).toString('base64url');
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { clockStateAt } from '@workforce/core/clock-state';
-import { inChunks, indexById } from '@workforce/core/collections';
+import { indexById } from '@workforce/core/collections';
 import { type CrewPunchResult, skipFor } from '@workforce/core/crew';
 import { toInstant } from '@workforce/core/dates';
 import { LIMITS } from '@workforce/core/limits';
@@ -9,6 +9,7 @@ import { dateInZone } from '@workforce/core/zone';
 import { z } from 'zod';
 import { loadTimelines } from '../attendance/timelines';
 import { createAuditedPunches } from '../audit/audited-punches';
+import { insertRows } from '../database/insert-rows';
 import { ROWS_PER_INSERT } from '../database/tables';
 import type { Context } from '../http/api';
 import { capture, uuid } from '../http/fields';
@@ -65,8 +66,6 @@ export async function punchCrew(
     }
   }
   await createAuditedPunches(context, result.created, { reason: null, phoneAt: at });
-  for (const chunk of inChunks(attempts, ROWS_PER_INSERT)) {
-    await db.insertInto('skippedPunches').values(chunk).execute();
-  }
+  await insertRows(db, 'skippedPunches', attempts);
   return result;
 }

@@ -13,12 +13,13 @@ import { LIMITS } from '@workforce/core/limits';
 import { daysAround } from '@workforce/core/manual-punch';
 import type { Person } from '@workforce/core/organisation';
 import type { DayPlan } from '@workforce/core/plan';
-import type { PunchFlag } from '@workforce/core/punch';
-import { dateInZone, momentInZone } from '@workforce/core/zone';
+import { MAX_SKEW_MS } from '@workforce/core/punch';
+import { dateInZone, momentInZone, spanInZone } from '@workforce/core/zone';
 import { loadPlans } from '../attendance/timelines';
 import type { Db } from '../database/tables';
 import type { Context } from '../http/api';
 import { lastPings } from '../pings/queries';
+import { toFlags } from '../punches/queries';
 
 type Source = Pick<Context, 'db' | 'setup' | 'now'>;
 
@@ -34,7 +35,8 @@ async function recentPunches(
     .select(['id', 'userId', 'kind', 'at', 'projectId', 'source', 'flags', 'lat', 'lng'])
     .where('userId', 'in', userIds)
     .where('at', '>=', toInstant(start))
-    .where('at', '<=', toInstant(now))
+    // A phone that runs a little fast dates its punches ahead of this clock.
+    .where('at', '<=', toInstant(now + MAX_SKEW_MS))
     .where('voided', '=', 0)
     .where('supersededBy', 'is', null)
     .execute();
@@ -47,7 +49,7 @@ async function recentPunches(
     source,
     lat,
     lng,
-    flags: flags ? (flags.split(',') as PunchFlag[]) : [],
+    flags: toFlags(flags),
     siteId: null,
     voided: false,
     supersededBy: null,
@@ -92,15 +94,15 @@ export async function loadCrew(source: Source, people: readonly Person[]): Promi
 export function loadSkippedPunches(
   { db, setup }: Source,
   userId: string,
-  { from, to }: DateRange,
+  range: DateRange,
 ): Promise<SkippedPunch[]> {
-  const startOf = (date: string): string => toInstant(momentInZone(date, '00:00', setup.org.timezone));
+  const { start, end } = spanInZone(range, setup.org.timezone);
   return db
     .selectFrom('skippedPunches')
     .select(['kind', 'at', 'actorName'])
     .where('userId', '=', userId)
-    .where('at', '>=', startOf(from))
-    .where('at', '<', startOf(addDays(to, 1)))
+    .where('at', '>=', toInstant(start))
+    .where('at', '<', toInstant(end))
     .orderBy('at')
     .execute();
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { inChunks } from '@workforce/core/collections';
 import { toInstant } from '@workforce/core/dates';
 import type { FormAssignment, FormTemplate } from '@workforce/core/forms';
 import { LIMITS } from '@workforce/core/limits';
 import { z } from 'zod';
+import { insertRows } from '../database/insert-rows';
 import { ROWS_PER_INSERT } from '../database/tables';
 import type { Api, Context } from '../http/api';
 import { idParams, uuid } from '../http/fields';
@@ -43,10 +43,8 @@ export async function assignForm(
     sentForApproval: 0,
     updatedAt: toInstant(now),
   };
-  for (const chunk of inChunks(created, ROWS_PER_INSERT)) {
-    const rows = chunk.map((assignment) => ({ ...blank, ...assignment }));
-    await db.insertInto('formAssignments').values(rows).execute();
-  }
+  const rows = created.map((assignment) => ({ ...blank, ...assignment }));
+  await insertRows(db, 'formAssignments', rows);
   return { created, skipped: [...skipped] };
 }
 

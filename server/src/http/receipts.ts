@@ -1,6 +1,5 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Receipted, WriteBody } from '@workforce/core/api';
-import { compareText } from '@workforce/core/collections';
 import { compiledOnce } from '../database/compiled';
 import type { Database } from '../database/database';
 import { isDuplicateKey } from '../database/engines';
@@ -49,15 +48,18 @@ const insertReceipt = compiledOnce((db, { userId, id, fingerprint, status, reply
 
 const idConflict = (): Refused => againstRules('id_conflict', 'This id was already used for something else.');
 
-function inKeyOrder(_key: string, value: unknown): unknown {
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
-  const fields = Object.entries(value).filter(([, field]) => field !== null);
-  return Object.fromEntries(fields.sort(([a], [b]) => compareText(a, b)));
+/** A null field means the same as a missing one. */
+function inKeyOrder(value: unknown): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map(inKeyOrder);
+  const ordered: Record<string, unknown> = {};
+  for (const key of Object.keys(value).sort())
+    ordered[key] = inKeyOrder(value[key as keyof object]) ?? undefined;
+  return ordered;
 }
 
 function fingerprintOf({ path, body }: Attempt): string {
-  const content = JSON.stringify({ ...body, sentAt: undefined }, inKeyOrder);
-  return createHash('sha256').update(path).update(content).digest('base64url');
+  return hash('sha256', path + JSON.stringify(inKeyOrder({ ...body, sentAt: null })), 'base64url');
 }
 
 /** Gives a write its effect once. A repeat gets the first answer, be it a reply or a refusal. */

@@ -1,9 +1,7 @@
 import { inChunks } from '@workforce/core/collections';
 import { LIMITS } from '@workforce/core/limits';
 import type { User } from '@workforce/core/organisation';
-import type { UpdateQueryBuilder, UpdateResult } from 'kysely';
-import { compiledOnce } from '../database/compiled';
-import { type Db, type Tables, toBit } from '../database/tables';
+import { type Db, toBit } from '../database/tables';
 import type { UserRow } from './tables';
 
 /** Everything about a user but the password hash. */
@@ -59,16 +57,13 @@ export async function findCredentials(
   return { user: toUser(user), passwordHash };
 }
 
-const nextRevision = (db: Db): UpdateQueryBuilder<Tables, 'users', 'users', UpdateResult> =>
-  db.updateTable('users').set((eb) => ({ revision: eb('revision', '+', 1) }));
-
-const touchOne = compiledOnce((db, { id }: { id: string }) => nextRevision(db).where('id', '=', id));
-
 /** Tells these people's phones, at their next pulse, that something they read has changed. */
 export async function touchUsers(db: Db, userIds: readonly string[]): Promise<void> {
-  const [id] = userIds;
-  if (id && userIds.length === 1) return void (await touchOne(db, { id }));
   for (const ids of inChunks([...new Set(userIds)], LIMITS.peoplePerCall)) {
-    await nextRevision(db).where('id', 'in', ids).execute();
+    await db
+      .updateTable('users')
+      .set((eb) => ({ revision: eb('revision', '+', 1) }))
+      .where('id', 'in', ids)
+      .execute();
   }
 }

@@ -1,9 +1,10 @@
-import { groupInto, inChunks } from '@workforce/core/collections';
+import { groupInto } from '@workforce/core/collections';
 import type { Instant } from '@workforce/core/dates';
 import { leadsPeople, type User } from '@workforce/core/organisation';
 import type { ProjectList, StaffedProject } from '@workforce/core/projects';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
-import { type Db, ROWS_PER_INSERT, type Tables, toBit } from '../database/tables';
+import { insertRows } from '../database/insert-rows';
+import { type Db, type Tables, toBit } from '../database/tables';
 import { upsert } from '../database/upsert';
 
 /** True of an active project that names the person, or names nobody. */
@@ -61,16 +62,14 @@ export async function saveProject(db: Db, project: StaffedProject, changedAt: In
   const { id: projectId, name, active, siteIds, userIds } = project;
   await upsert(db, 'projects', { id: projectId, name, active: toBit(active), changedAt });
   await clearLinks(db, projectId);
-  for (const ids of inChunks(siteIds, ROWS_PER_INSERT)) {
-    await db
-      .insertInto('projectSites')
-      .values(ids.map((siteId) => ({ projectId, siteId })))
-      .execute();
-  }
-  for (const ids of inChunks(userIds, ROWS_PER_INSERT)) {
-    await db
-      .insertInto('projectMembers')
-      .values(ids.map((userId) => ({ projectId, userId })))
-      .execute();
-  }
+  await insertRows(
+    db,
+    'projectSites',
+    siteIds.map((siteId) => ({ projectId, siteId })),
+  );
+  await insertRows(
+    db,
+    'projectMembers',
+    userIds.map((userId) => ({ projectId, userId })),
+  );
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { inChunks, indexById } from '@workforce/core/collections';
+import { indexById } from '@workforce/core/collections';
 import type { DateRange } from '@workforce/core/dates';
 import type { Shift } from '@workforce/core/organisation';
 import type { ScheduleEntry } from '@workforce/core/plan';
-import { type Db, ROWS_PER_INSERT } from '../database/tables';
+import { insertRows } from '../database/insert-rows';
+import type { Db } from '../database/tables';
 import type { Setup } from '../organisation/setup';
 import type { EntryRow } from './tables';
 
@@ -46,14 +47,16 @@ export type NewEntry = Pick<ScheduleEntry, 'userId' | 'date' | 'shift' | 'assign
 
 /** Adds entries on dates that have none. One with no shift is an off day. */
 export async function insertEntries(db: Db, entries: readonly NewEntry[]): Promise<void> {
-  const rows = entries.map(({ shift, ...entry }): EntryRow => ({
-    ...entry,
+  const rows = entries.map(({ userId, date, shift, assignedBy, assignedAt }): EntryRow => ({
     id: randomUUID(),
+    userId,
+    date,
+    assignedBy,
+    assignedAt,
     shiftId: shift?.id ?? null,
     start: shift?.start ?? null,
     end: shift?.end ?? null,
     breakMin: shift?.breakMin ?? null,
   }));
-  for (const chunk of inChunks(rows, ROWS_PER_INSERT))
-    await db.insertInto('scheduleEntries').values(chunk).execute();
+  await insertRows(db, 'scheduleEntries', rows);
 }

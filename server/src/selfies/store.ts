@@ -21,7 +21,12 @@ export async function addToReview(
     .insertInto('selfies')
     .values({ punchId: id, userId, takenAt: at, fileId: selfieFileId, digest })
     .execute();
-  await touchLines(db, [userId]);
+  // The owner's phone learns of it by the punch that it came with.
+  const [, ...above] = await lineUpFrom(db, userId);
+  await touchUsers(
+    db,
+    above.map((person) => person.id),
+  );
 }
 
 /** Flags take no part in any total, so this never changes hours. */
