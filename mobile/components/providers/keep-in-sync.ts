@@ -15,7 +15,6 @@ export function keepInSync(parts: SyncParts): () => void {
   const { outbox, drainer } = account;
   const pulse = pulser(parts);
   let mirrorTimer: ReturnType<typeof setTimeout> | undefined;
-  let pulsedAfter = outbox.settledCount;
 
   function mirror(): void {
     clearTimeout(mirrorTimer);
@@ -25,10 +24,8 @@ export function keepInSync(parts: SyncParts): () => void {
 
   function beat(): void {
     if (!isInForeground() || !controller.store.getState().sync.connected) return;
-    const afterWrites = pulsedAfter !== outbox.settledCount;
-    pulsedAfter = outbox.settledCount;
     // A phone too full to keep what it read tries again at the next beat.
-    pulse(afterWrites).catch(() => undefined);
+    pulse().catch(() => undefined);
   }
 
   function wake(): void {

@@ -1,12 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Pulse } from '@workforce/core/api';
-import { DAY_MS } from '@workforce/core/dates';
+import { DAY_MS, type IsoDate, monthOf } from '@workforce/core/dates';
 import type { AppConfig } from '@workforce/core/organisation';
 import { dateInZone } from '@workforce/core/zone';
-import { READ_KEY, readQuery } from '@/hooks/api/reads';
+import { READ_KEY, readQuery } from '@/hooks/api/read-cache';
 import { type AppController, LAST_PULSE } from '@/hooks/auth/app-controller';
-import type { Feature } from '@/hooks/use-features';
+import { type Feature, keptPaths } from '@/hooks/use-features';
 import type { Account } from '@/offline/account';
+import type { OutboxItem } from '@/offline/outbox';
 import { ReadError } from '@/offline/stored-reads';
 import { syncChanged } from '@/store/slices/sync';
 
@@ -19,46 +20,84 @@ export interface SyncParts {
   features: readonly Feature[];
 }
 
-/** Asks the server whether anything changed, and reads afresh only then. */
-export function pulser({
-  controller,
-  account,
-  queries,
-  features,
-}: SyncParts): (afterWrites: boolean) => Promise<void> {
-  let seen: { revision: string; today: string; timezone: string } | null = null;
+interface Seen extends Pick<Pulse, 'revision' | 'punchCounts'> {
+  config: AppConfig;
+  today: IsoDate;
+  settledCount: number;
+}
 
-  async function readAfresh({ revision }: Pulse, invalidate: boolean): Promise<boolean> {
-    const reply = await account.client.get<AppConfig>('/config');
+const todayFor = ({ org }: AppConfig): IsoDate => dateInZone(Date.now(), org.timezone);
+
+/** The pulse counts these, so they alone need not have everything read again. */
+const isTakenPunch = ({ op, state }: OutboxItem): boolean => op === 'punch' && state === 'sent';
+
+/** Asks the server whether anything changed, and reads afresh only what did. */
+export function pulser({ controller, account, queries, features }: SyncParts): () => Promise<void> {
+  const { client, outbox } = account;
+  const toReadAhead = new Set<string>();
+  let seen: Seen | null = null;
+  let pulses = 0;
+
+  function markStale(...path: [string] | []): void {
+    const queryKey = [READ_KEY, ...path];
+    // An answer that is already on its way may be from before the change.
+    void queries.cancelQueries({ queryKey, type: 'inactive' });
+    void queries.invalidateQueries({ queryKey });
+  }
+
+  function isOutdated({ revision, today, config, settledCount }: Seen, pulse: Pulse): boolean {
+    const hasWritten = outbox.items.some(
+      (item) => (item.settledOrder ?? 0) > settledCount && !isTakenPunch(item),
+    );
+    return hasWritten || revision !== pulse.revision || today !== todayFor(config);
+  }
+
+  async function renewAll({ revision, punchCounts }: Pulse, settledCount: number): Promise<boolean> {
+    const reply = await client.get<AppConfig>('/config');
     if (reply.outcome !== 'ok') return false;
-    await controller.keepConfig(account, reply.body);
-    const { timezone } = reply.body.org;
-    const today = dateInZone(Date.now(), timezone);
-    seen = { revision, today, timezone };
-    if (invalidate) void queries.invalidateQueries({ queryKey: [READ_KEY] });
-    for (const path of new Set(
-      features.flatMap((feature) => feature.keepOffline?.(reply.body, today) ?? []),
-    )) {
-      await queries.fetchQuery(readQuery(account, path)).catch((error: unknown) => {
-        // The next pulse tries again, unless the server refused: asking every 45 seconds would not change that.
-        if (!(error instanceof ReadError && error.isRefusal)) seen = null;
-      });
-    }
-    if (seen) await account.outbox.forgetSentBefore(Date.now() - KEEP_SENT_MS);
+    const config = reply.body;
+    await controller.keepConfig(account, config);
+    seen = { revision, punchCounts, config, today: todayFor(config), settledCount };
+    for (const path of keptPaths(features, config)) toReadAhead.add(path);
     return true;
   }
 
-  let hasAnswered = false;
-  return async (afterWrites) => {
-    const reply = await account.client.get<Pulse>('/pulse');
+  function followPunches(last: Seen, { punchCounts }: Pulse): void {
+    const kept = keptPaths(features, last.config);
+    for (const [month, count] of Object.entries(punchCounts)) {
+      if (count === last.punchCounts[month]) continue;
+      for (const path of features.flatMap((one) => one.followPunches?.(last.config, monthOf(month)) ?? [])) {
+        markStale(path);
+        if (kept.includes(path)) toReadAhead.add(path);
+      }
+    }
+    seen = { ...last, punchCounts };
+  }
+
+  async function readAhead(): Promise<void> {
+    for (const path of [...toReadAhead]) {
+      if (!toReadAhead.delete(path)) continue;
+      await queries.fetchQuery(readQuery(account, path)).catch((error: unknown) => {
+        // The next pulse tries again, unless the server refused: asking every 45 seconds would not change that.
+        if (!(error instanceof ReadError && error.isRefusal)) toReadAhead.add(path);
+      });
+    }
+    if (toReadAhead.size === 0) await outbox.forgetSentBefore(Date.now() - KEEP_SENT_MS);
+  }
+
+  return async () => {
+    const { settledCount } = outbox;
+    // At the very first pulse, what the screens hold was fetched moments ago.
+    const mayHoldOldReads = pulses++ > 0;
+    const reply = await client.get<Pulse>('/pulse');
     if (reply.outcome !== 'ok' || controller.account !== account) return;
-    const { revision, counts, serverTime } = reply.body;
+    const { counts, serverTime, busy } = reply.body;
     controller.store.dispatch(syncChanged({ counts }));
-    // Before the first answer, what the screens hold was fetched moments ago.
-    const invalidate = afterWrites || hasAnswered;
-    hasAnswered = true;
-    const isCurrent = seen?.revision === revision && seen.today === dateInZone(Date.now(), seen.timezone);
-    if ((afterWrites || !isCurrent) && !(await readAfresh(reply.body, invalidate))) return;
+    if (!seen || isOutdated(seen, reply.body)) {
+      if (!(await renewAll(reply.body, settledCount))) return;
+      if (mayHoldOldReads) markStale();
+    } else if (!busy) followPunches(seen, reply.body);
+    if (!busy && toReadAhead.size > 0) await readAhead();
     if (controller.account !== account) return;
     controller.store.dispatch(syncChanged({ lastServerTime: serverTime }));
     await account.settings.set(LAST_PULSE, { counts, lastServerTime: serverTime });
