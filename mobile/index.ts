@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
-import { App } from './app/shell';
+import { createApp } from './app/shell';
 import { startCrashReports } from './device/crash-reports';
 
 startCrashReports();
-registerRootComponent(App);
+registerRootComponent(createApp());

@@ -1,6 +1,7 @@
 import type { AttendanceDay, DayPunch } from '@workforce/core/attendance';
 import type { DateRange, IsoDate } from '@workforce/core/dates';
 import type { AppConfig } from '@workforce/core/organisation';
+import { dateInZone } from '@workforce/core/zone';
 import { type ComponentType, createContext, useContext } from 'react';
 import type { IconName } from '@/components/ui/icon';
 import type { OutboxItem } from '@/offline/outbox';
@@ -53,8 +54,15 @@ export interface Feature {
   slots?: { [Name in keyof Slots]?: ComponentType<Slots[Name]> };
   /** Paths that are read ahead whenever they may have changed, so that they open offline. */
   keepOffline?: (config: AppConfig, today: IsoDate) => string[];
+  /** The Dashboard shows what this feature keeps, so the start waits for the phone's copy. */
+  isReadAtStart?: boolean;
   /** The paths that a new punch of this user's, in or beside the month, makes out of date. */
   followPunches?: (config: AppConfig, month: DateRange) => string[];
+}
+
+export function keptPaths(features: readonly Feature[], config: AppConfig): string[] {
+  const today = dateInZone(Date.now(), config.org.timezone);
+  return [...new Set(features.flatMap(({ keepOffline }) => keepOffline?.(config, today) ?? []))];
 }
 
 export const FeaturesContext = createContext<readonly Feature[]>([]);

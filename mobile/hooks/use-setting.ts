@@ -1,25 +1,20 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
+import { usePhoneState, usePhoneStore } from '@/store';
+import { settingChanged } from '@/store/slices/settings';
 import { useAccount } from './auth/use-account';
 
-/** A small value that this account keeps on the phone. It is undefined until it has been loaded. */
-export function useSetting<Value>(
-  key: string,
-  fallback: Value,
-): [Value | undefined, (value: Value) => Promise<void>] {
+/** A small value that this account keeps on the phone. */
+export function useSetting<Value>(key: string, fallback: Value): [Value, (value: Value) => Promise<void>] {
   const { settings } = useAccount();
-  const queries = useQueryClient();
-  const { data } = useQuery({
-    queryKey: ['setting', key],
-    queryFn: async () => ({ value: (await settings.get<Value>(key)) ?? fallback }),
-    staleTime: Infinity,
-  });
+  const store = usePhoneStore();
+  const [firstFallback] = useState(fallback);
+  const kept = usePhoneState((state) => state.settings[key] as Value | undefined);
   const save = useCallback(
     (value: Value) => {
-      queries.setQueryData(['setting', key], { value });
+      store.dispatch(settingChanged({ [key]: value }));
       return settings.set(key, value);
     },
-    [queries, settings, key],
+    [store, settings, key],
   );
-  return [data?.value, save];
+  return [kept ?? firstFallback, save];
 }

@@ -1,23 +1,37 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useContext, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 /** iOS is `inactive` under a permission or Face ID dialog, while the app is still on screen. */
 export const isInForeground = (): boolean => AppState.currentState !== 'background';
 
-/** Tab screens stay mounted, so timers, polling and GPS must stop while this is false. */
-export function useVisible(): boolean {
+interface Visibility {
+  isVisible: () => boolean;
+  /** Returns the function that unsubscribes. */
+  subscribe: (onChange: () => void) => () => void;
+}
+
+/** Tab screens stay mounted, so timers, polling and GPS must stop while one is not visible. This renders nothing anew. */
+export function useVisibility(): Visibility {
   const screen = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      const appState = AppState.addEventListener('change', notify);
-      const stops = [screen?.addListener('focus', notify), screen?.addListener('blur', notify)];
-      return () => {
-        appState.remove();
-        for (const stop of stops) stop?.();
-      };
-    },
+  return useMemo(
+    () => ({
+      isVisible: () => isInForeground() && (screen?.isFocused() ?? true),
+      subscribe(onChange) {
+        const appState = AppState.addEventListener('change', onChange);
+        const stops = [screen?.addListener('focus', onChange), screen?.addListener('blur', onChange)];
+        return () => {
+          appState.remove();
+          for (const stop of stops) stop?.();
+        };
+      },
+    }),
     [screen],
   );
-  return useSyncExternalStore(subscribe, () => isInForeground() && (screen?.isFocused() ?? true));
+}
+
+/** Each change renders the component, which delays the next screen. So it stays true unless it `matters` now. */
+export function useVisible({ matters = true } = {}): boolean {
+  const { isVisible, subscribe } = useVisibility();
+  return useSyncExternalStore(subscribe, () => !matters || isVisible());
 }

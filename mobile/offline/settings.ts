@@ -34,6 +34,14 @@ export class Settings {
     return row && (JSON.parse(row.value) as Value);
   }
 
+  async all(): Promise<Record<string, unknown>> {
+    const rows = await this.database.all<{ key: string; value: string }>(
+      'SELECT key, value FROM settings WHERE account = ?',
+      [this.account],
+    );
+    return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+  }
+
   /** `undefined` removes the setting. */
   set(key: string, value: unknown): Promise<void> {
     return this.database.transaction((sql) => putSetting(sql, this.account, key, value));

@@ -33,11 +33,17 @@ export class StoredReads {
   ) {}
 
   async load<Data>(path: string): Promise<Snapshot<Data> | null> {
-    const [row] = await this.database.all<Snapshot<string>>(
-      'SELECT data, fetchedAt, settledBefore FROM reads WHERE account = ? AND path = ?',
-      [this.account, path],
+    return (await this.loadEach<Data>([path])).get(path) ?? null;
+  }
+
+  async loadEach<Data>(paths: readonly string[]): Promise<Map<string, Snapshot<Data>>> {
+    if (paths.length === 0) return new Map();
+    const rows = await this.database.all<Snapshot<string> & { path: string }>(
+      `SELECT path, data, fetchedAt, settledBefore FROM reads
+       WHERE account = ? AND path IN (SELECT value FROM json_each(?))`,
+      [this.account, JSON.stringify(paths)],
     );
-    return row ? { ...row, data: JSON.parse(row.data) as Data } : null;
+    return new Map(rows.map(({ path, ...row }) => [path, { ...row, data: JSON.parse(row.data) as Data }]));
   }
 
   async fetch<Data>(path: string): Promise<Snapshot<Data>> {

@@ -1,5 +1,6 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { App } from '@/app/shell';
+import { createElement } from 'react';
+import { createApp } from '@/app/shell';
 import { device, resetDevice } from './device';
 import { fakeNetwork } from './fake-network';
 import { sqlConnection } from './phone-storage';
@@ -41,7 +42,7 @@ export async function install({ settings, ...phone } = {}) {
   return server;
 }
 
-export const openApp = () => render(<App />);
+export const openApp = () => render(createElement(createApp()));
 
 export function restartApp() {
   screen.unmount();

@@ -20,5 +20,6 @@ export const attendanceFeature: Feature = {
     { name: 'day', under: 'attendance', getComponent: () => DayScreen },
   ],
   keepOffline: (_, today) => [0, -1, 1, 2].map((offset) => attendancePath(monthOf(today, offset))),
+  isReadAtStart: true,
   followPunches: (_, month) => [attendancePath(month)],
 };

@@ -26,4 +26,5 @@ export const projectsFeature: Feature = {
   },
   slots: { dashboard: ActiveProject, punch: PunchProject },
   keepOffline: () => [PROJECTS_PATH],
+  isReadAtStart: true,
 };

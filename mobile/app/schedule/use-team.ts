@@ -2,11 +2,11 @@ import { type DateRange, type IsoDate, monthsIn } from '@workforce/core/dates';
 import type { Person } from '@workforce/core/organisation';
 import { dutyOn, type PlanFinder, withDuty } from '@workforce/core/rota';
 import { teamPlanFinder, type TeamSchedule } from '@workforce/core/team-schedule';
-import { useMemo, useState } from 'react';
-import { shallowEqual } from 'react-redux';
+import { useMemo } from 'react';
 import { combineReads, type ReadStatus, useReads } from '@/hooks/api/reads';
 import { useUnreflected } from '@/hooks/api/writes';
 import { useConfig } from '@/hooks/auth/use-account';
+import { useSameWhileEqual } from '@/hooks/use-same-while-equal';
 import { rotaOfItem } from './rota-writes';
 
 export const teamPath = ({ from, to }: DateRange): string => `/schedule/team?from=${from}&to=${to}`;
@@ -25,9 +25,7 @@ export function useTeam(range: DateRange | null): Team {
   const reads = useReads<TeamSchedule>(range ? monthsIn(range).map(teamPath) : []);
   const read = combineReads(reads);
   const unreflected = useUnreflected(read);
-  const latest = reads.flatMap(({ data }) => data ?? []);
-  const [replies, setReplies] = useState(latest);
-  if (!shallowEqual(replies, latest)) setReplies(latest);
+  const replies = useSameWhileEqual(reads.flatMap(({ data }) => data ?? []));
 
   const team = useMemo(() => {
     const savedPlan = teamPlanFinder(replies);

@@ -1,12 +1,14 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { RecentTimelineContext, useRecentTimeline } from '@/hooks/api/attendance';
 import { AccountContext, useController } from '@/hooks/auth/use-account';
 import { useFeatures } from '@/hooks/use-features';
 import type { Account } from '@/offline/account';
 import { keepInSync } from './keep-in-sync';
 
-// The pulse decides when to read again, and a query of the phone's own database needs no network.
-const QUERY_DEFAULTS = { networkMode: 'always', retry: false, refetchOnWindowFocus: false } as const;
+function RecentTimelineProvider({ children }: { children: ReactNode }): ReactElement {
+  return <RecentTimelineContext value={useRecentTimeline()}>{children}</RecentTimelineContext>;
+}
 
 export function AccountProvider({
   account,
@@ -17,7 +19,7 @@ export function AccountProvider({
 }): ReactElement {
   const controller = useController();
   const features = useFeatures();
-  const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }));
+  const [queries] = useState(controller.queries);
 
   useEffect(() => {
     const stop = keepInSync({ controller, account, queries, features });
@@ -29,7 +31,9 @@ export function AccountProvider({
 
   return (
     <AccountContext value={account}>
-      <QueryClientProvider client={queries}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queries}>
+        <RecentTimelineProvider>{children}</RecentTimelineProvider>
+      </QueryClientProvider>
     </AccountContext>
   );
 }

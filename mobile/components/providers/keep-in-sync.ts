@@ -1,6 +1,8 @@
 import { SECOND_MS } from '@workforce/core/dates';
 import { AppState } from 'react-native';
 import { watchConnection } from '@/device/network';
+import { restoreReads } from '@/hooks/api/read-cache';
+import { keptPaths } from '@/hooks/use-features';
 import { isInForeground } from '@/hooks/use-visible';
 import { syncChanged } from '@/store/slices/sync';
 import { pulser, type SyncParts } from './pulser';
@@ -8,6 +10,13 @@ import { pulser, type SyncParts } from './pulser';
 const PULSE_MS = 45 * SECOND_MS;
 /** A long queue settles far faster than screens need to follow it. */
 const MIRROR_MS = 250;
+
+/** One at a time, so that neither a punch nor a tap waits behind a large cache. */
+async function restoreKeptReads({ controller, account, queries, features }: SyncParts): Promise<void> {
+  const { last } = controller.store.getState().signIn;
+  for (const path of last ? keptPaths(features, last.config) : [])
+    await restoreReads(queries, account, [path]);
+}
 
 /** Runs the outbox and the pulse for as long as someone is signed in. Returns the function that stops it. */
 export function keepInSync(parts: SyncParts): () => void {
@@ -49,6 +58,7 @@ export function keepInSync(parts: SyncParts): () => void {
   });
   const appState = AppState.addEventListener('change', (state) => state === 'active' && wake());
   const pulseTimer = setInterval(beat, PULSE_MS);
+  void restoreKeptReads(parts);
 
   return () => {
     stopOutbox();

@@ -1,8 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { colours, radii, type Tone, tones } from '@/constants/theme';
 import { isRightToLeft } from '@/locales/language';
+import { variants } from './variants';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -18,7 +19,16 @@ export function Icon({
   colour?: string;
 }): ReactElement {
   const mirrored = isRightToLeft() && DIRECTIONAL.test(name);
-  return <Ionicons aria-hidden name={name} size={size} color={colour} style={mirrored && styles.mirrored} />;
+  // The font is loaded at the start. The library's component would check that again for every icon.
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[glyphStyle(size, colour), mirrored && styles.mirrored]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 export function IconDisc({
@@ -32,13 +42,26 @@ export function IconDisc({
 }): ReactElement {
   const { text, fill } = tone ? tones[tone] : { text: colours.navy, fill: colours.tint };
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor: fill }]}>
+    <View style={discStyle(size, fill)}>
       <Icon name={name} size={size * 0.46} colour={text} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  mirrored: { transform: [{ scaleX: -1 }] },
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
-});
+const glyphStyle = variants((fontSize: number, color: string) => ({
+  fontFamily: Ionicons.getFontFamily(),
+  fontSize,
+  color,
+  userSelect: 'none',
+}));
+
+const discStyle = variants((size: number, backgroundColor: string) => ({
+  width: size,
+  height: size,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: radii.full,
+  backgroundColor,
+}));
+
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colours, radii, space } from '@/constants/theme';
+import { variants } from './variants';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -8,8 +9,10 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
+const gapStyle = variants((gap: keyof typeof space) => ({ gap: space[gap] }));
+
 export function Stack({ gap = 'md', grow, style, ...rest }: Props): ReactElement {
-  return <View {...rest} style={[gap !== 'none' && { gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...rest} style={[gap !== 'none' && gapStyle(gap), grow && styles.grow, style]} />;
 }
 
 export function Inline({

@@ -20,12 +20,12 @@ interface Props<Item> extends ScreenProps {
  * it draws none. So a list whose length changed while it was hidden starts afresh.
  */
 function useListKey(length: number): number {
-  const visible = useVisible();
-  const [shown, setShown] = useState({ key: 0, length, visible });
-  if (visible !== shown.visible || (visible && length !== shown.length)) {
-    const changedUnseen = visible && !shown.visible && length !== shown.length;
-    setShown({ key: shown.key + Number(changedUnseen), length, visible });
-  }
+  const [shown, setShown] = useState({ key: 0, length, changedUnseen: false });
+  const hasChanged = length !== shown.length || shown.changedUnseen;
+  const visible = useVisible({ matters: hasChanged });
+  if (!visible && !shown.changedUnseen) setShown({ ...shown, changedUnseen: true });
+  if (visible && hasChanged)
+    setShown({ key: shown.key + Number(shown.changedUnseen), length, changedUnseen: false });
   return shown.key;
 }
 

@@ -1,9 +1,11 @@
+import type { Language } from '@workforce/core/organisation';
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { fontFamily } from '@/constants/fonts';
 import { colours, type FontSize, fontSizes, type FontWeight, maxTextScales } from '@/constants/theme';
 import { alignToStart } from '@/device/direction';
-import { currentLanguage, isRightToLeft } from '@/locales/language';
+import { currentLanguage } from '@/locales/language';
+import { variants } from './variants';
 
 interface Props extends TextProps {
   size?: FontSize;
@@ -12,13 +14,22 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-export function typeStyle(size: FontSize, weight: FontWeight): TextStyle {
+export function typeStyle(size: FontSize, weight: FontWeight, language = currentLanguage()): TextStyle {
   return {
-    fontFamily: fontFamily(currentLanguage(), weight),
+    fontFamily: fontFamily(language, weight),
     fontSize: fontSizes[size],
-    writingDirection: isRightToLeft() ? 'rtl' : 'ltr',
+    writingDirection: language === 'ar' ? 'rtl' : 'ltr',
   };
 }
+
+const textStyle = variants(
+  (language: Language, size: FontSize, weight: FontWeight, colour: string, centred?: boolean): TextStyle => ({
+    ...typeStyle(size, weight, language),
+    ...(centred ? { textAlign: 'center' } : alignToStart),
+    color: colour,
+    lineHeight: Math.round(fontSizes[size] * (language === 'ar' ? 1.55 : 1.35)),
+  }),
+);
 
 export function Text({
   size = 'body',
@@ -28,13 +39,11 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const lineHeight = Math.round(fontSizes[size] * (isRightToLeft() ? 1.55 : 1.35));
-  const alignment: TextStyle = centred ? { textAlign: 'center' } : alignToStart;
   return (
     <NativeText
       maxFontSizeMultiplier={maxTextScales[size]}
       {...rest}
-      style={[typeStyle(size, weight), alignment, { color: colour, lineHeight }, style]}
+      style={[textStyle(currentLanguage(), size, weight, colour, centred), style]}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import {
   type Attendance,
   type AttendanceDay,
@@ -16,11 +17,11 @@ import {
   widenRange,
 } from '@workforce/core/dates';
 import { emptyPlan } from '@workforce/core/plan';
-import { useMemo, useState } from 'react';
-import { shallowEqual } from 'react-redux';
-import { useConfig, useToday } from '@/hooks/auth/use-account';
+import { createContext, useMemo } from 'react';
+import { useConfig, useProvided, useToday } from '@/hooks/auth/use-account';
 import { useFeatures } from '@/hooks/use-features';
 import { useNow } from '@/hooks/use-now';
+import { useSameWhileEqual } from '@/hooks/use-same-while-equal';
 import { combineReads, type ReadStatus, useReads } from './reads';
 import { type TimelineDraft, useUnreflected } from './writes';
 
@@ -39,13 +40,6 @@ export interface KnownTimeline {
 /** Attendance is fetched and kept by whole months, so that any range can be put together offline. */
 export function attendancePath({ from, to }: DateRange, otherUserId?: string): string {
   return `/attendance?from=${from}&to=${to}${otherUserId ? `&userId=${otherUserId}` : ''}`;
-}
-
-function useSameWhileEqual<Item>(items: Item[]): Item[] {
-  const [kept, setKept] = useState(items);
-  if (shallowEqual(kept, items)) return kept;
-  setKept(items);
-  return items;
 }
 
 /** The server's last word on a person, with this phone's unsent writes laid over it. */
@@ -98,12 +92,22 @@ export function useDays(
   return { ...known, days };
 }
 
-export function useClockState(): KnownTimeline & { clock: ClockState; now: number } {
+type RecentTimeline = Omit<KnownTimeline, 'read'>;
+
+/** Many parts of a screen need the clock state, so they share one timeline and one pass over it. */
+export const RecentTimelineContext = createContext<RecentTimeline | null>(null);
+const sharedClockStateAt = lruMemoize(clockStateAt);
+
+export function useRecentTimeline(): RecentTimeline {
+  const today = useToday();
+  const { read, ...known } = useTimeline({ from: addDays(monthOf(today, -1).from, EDGE_DAYS), to: today });
+  return useSameWhileEqual(known);
+}
+
+export function useClockState(): RecentTimeline & { clock: ClockState; now: number } {
   const { org } = useConfig();
   const now = useNow();
-  const today = useToday();
-  const known = useTimeline({ from: addDays(monthOf(today, -1).from, EDGE_DAYS), to: today });
+  const known = useProvided(RecentTimelineContext);
   const { punches, plans } = known.timeline;
-  const clock = useMemo(() => clockStateAt(now, punches, plans, org), [now, punches, plans, org]);
-  return { ...known, clock, now };
+  return { ...known, clock: sharedClockStateAt(now, punches, plans, org), now };
 }

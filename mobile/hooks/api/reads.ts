@@ -1,14 +1,14 @@
-import { type FetchQueryOptions, useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Refusal } from '@workforce/core/api';
-import { MINUTE_MS } from '@workforce/core/dates';
+import { useEffect, useEffectEvent } from 'react';
 import { useAccount } from '@/hooks/auth/use-account';
-import { useVisible } from '@/hooks/use-visible';
-import type { Account } from '@/offline/account';
+import { useVisibility, useVisible } from '@/hooks/use-visible';
 import type { Failure } from '@/offline/http';
 import { ReadError, type Snapshot } from '@/offline/stored-reads';
 import { usePhoneState } from '@/store';
+import { readQuery } from './read-cache';
 
-export const READ_KEY = 'read';
+export { READ_KEY, readQuery } from './read-cache';
 
 export interface ReadStatus {
   /** `offline` and `failed` mean that there is nothing to show. With stored data it is always `ready`. */
@@ -27,10 +27,6 @@ export interface Read<Data> extends ReadStatus {
 interface ReadOptions {
   /** Only for what other people change without touching this user's pulse, such as a crew's status. */
   pollMs?: number;
-}
-
-export function readQuery<Data>({ reads }: Account, path: string): FetchQueryOptions<Snapshot<Data>> {
-  return { queryKey: [READ_KEY, path], queryFn: () => reads.fetch<Data>(path), staleTime: 5 * MINUTE_MS };
 }
 
 function toRead<Data>(
@@ -57,23 +53,35 @@ function toRead<Data>(
 /** Shows the phone's copy of each GET at once, and the server's when it comes. A hidden screen fetches nothing. */
 export function useReads<Data>(paths: readonly string[], { pollMs }: ReadOptions = {}): Read<Data>[] {
   const account = useAccount();
-  const visible = useVisible();
+  const queries = useQueryClient();
+  const { isVisible, subscribe } = useVisibility();
+  const mayPoll = useVisible({ matters: !!pollMs });
   const connected = usePhoneState(({ sync }) => sync.connected);
+  const mayFetch = (): boolean => connected && isVisible();
+  const wanted = paths.map((path) => ({
+    ...readQuery<Data>(account, path),
+    ...(pollMs && { staleTime: 0 }),
+  }));
+  const fresh = useQueries({
+    queries: wanted.map((query) => ({ ...query, enabled: mayFetch, refetchInterval: mayPoll && pollMs })),
+  });
+  const notInMemory = paths.filter((_, index) => !fresh[index]?.data);
   const stored = useQueries({
-    queries: paths.map((path) => ({
+    queries: notInMemory.map((path) => ({
       queryKey: ['stored', path],
       queryFn: () => account.reads.load<Data>(path),
       staleTime: Infinity,
     })),
   });
-  const fresh = useQueries({
-    queries: paths.map((path) => ({
-      ...readQuery<Data>(account, path),
-      enabled: visible && connected,
-      ...(pollMs && { refetchInterval: pollMs, staleTime: 0 }),
-    })),
+
+  const fetchStale = useEffectEvent(() => {
+    if (mayFetch()) for (const query of wanted) void queries.prefetchQuery(query);
   });
-  return fresh.map((query, index) => toRead(query, stored[index], connected));
+  useEffect(() => subscribe(() => fetchStale()), [subscribe]);
+
+  return fresh.map((query, index) =>
+    toRead(query, stored[notInMemory.indexOf(paths[index] ?? '')], connected),
+  );
 }
 
 /** With a null path it reads nothing, and stays `loading`. */

@@ -6,6 +6,7 @@ import type { Punch } from '@workforce/core/punch';
 import { useCallback, useMemo } from 'react';
 import type { IconName } from '@/components/ui/icon';
 import { useAccount } from '@/hooks/auth/use-account';
+import { useSameWhileEqual } from '@/hooks/use-same-while-equal';
 import type { Attachments, OutboxItem } from '@/offline/outbox';
 import { usePhoneState } from '@/store';
 
@@ -49,7 +50,9 @@ export const useOutboxItems = (): readonly OutboxItem[] => usePhoneState(({ sync
 /** The items to lay over a read, oldest first. */
 export function useUnreflected({ settledBefore }: { settledBefore: number }): OutboxItem[] {
   const items = useOutboxItems();
-  return useMemo(() => items.filter((item) => isUnreflected(item, settledBefore)), [items, settledBefore]);
+  return useSameWhileEqual(
+    useMemo(() => items.filter((item) => isUnreflected(item, settledBefore)), [items, settledBefore]),
+  );
 }
 
 export type Enqueue = <Payload extends WriteBody, Local, Result>(

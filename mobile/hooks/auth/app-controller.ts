@@ -3,11 +3,13 @@ import type { AppConfig, Language } from '@workforce/core/organisation';
 import { getLocales } from 'expo-localization';
 import { loadFonts } from '@/constants/fonts';
 import { reloadApp, requestDirection } from '@/device/direction';
+import { createQueries } from '@/hooks/api/read-cache';
 import { activateLanguage } from '@/locales/language';
 import { type Account, accountKey, openAccount, type Phone } from '@/offline/account';
 import { call, type Failure, problemOf } from '@/offline/http';
 import { Settings, THIS_PHONE } from '@/offline/settings';
 import { createPhoneStore } from '@/store';
+import { settingsOpened } from '@/store/slices/settings';
 import { signInChanged, type SignInState } from '@/store/slices/sign-in';
 import { initialSyncState, syncChanged, type SyncState } from '@/store/slices/sync';
 
@@ -27,6 +29,8 @@ export const phoneLanguage = (): Language => (getLocales()[0]?.languageCode === 
 export class AppController {
   readonly store = createPhoneStore();
   account: Account | null = null;
+  /** Each account gets its own, so that a late answer cannot reach the next. */
+  queries = createQueries();
   private saved: Saved = {};
   private isReloading = false;
   private readonly settings: Settings;
@@ -156,8 +160,11 @@ export class AppController {
       onSignedOut: () => void this.signOut({ status: 'forced_out' }),
       onStatus: (status) => this.store.dispatch(syncChanged({ ...status, items: account.outbox.items })),
     });
-    const lastPulse = await account.settings.get<Pick<SyncState, 'counts' | 'lastServerTime'>>(LAST_PULSE);
+    const settings = await account.settings.all();
+    const lastPulse = settings[LAST_PULSE] as Pick<SyncState, 'counts' | 'lastServerTime'> | undefined;
     this.account = account;
+    this.queries = createQueries();
+    this.store.dispatch(settingsOpened(settings));
     this.store.dispatch(syncChanged({ ...initialSyncState, ...lastPulse, items: account.outbox.items }));
   }
 }

@@ -2,7 +2,7 @@ import type { IsoDate } from '@workforce/core/dates';
 import type { AppConfig } from '@workforce/core/organisation';
 import { dateInZone } from '@workforce/core/zone';
 import { type Context, createContext, useContext } from 'react';
-import { useNow } from '@/hooks/use-now';
+import { useTimeAs } from '@/hooks/use-now';
 import type { Account } from '@/offline/account';
 import { usePhoneState } from '@/store';
 import type { AppController } from './app-controller';
@@ -10,7 +10,7 @@ import type { AppController } from './app-controller';
 export const ControllerContext = createContext<AppController | null>(null);
 export const AccountContext = createContext<Account | null>(null);
 
-function useProvided<Value>(context: Context<Value | null>): Value {
+export function useProvided<Value>(context: Context<Value | null>): Value {
   const value = useContext(context);
   if (!value) throw new Error('This hook was used outside its provider');
   return value;
@@ -29,5 +29,6 @@ export function useConfig(): AppConfig {
 
 /** In the organisation's zone, whatever the phone's. */
 export function useToday(): IsoDate {
-  return dateInZone(useNow(), useConfig().org.timezone);
+  const { timezone } = useConfig().org;
+  return useTimeAs((now) => dateInZone(now, timezone));
 }
