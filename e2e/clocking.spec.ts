@@ -1,5 +1,5 @@
 import { expect, test, today, TWO_KM_AWAY } from './support/fixtures';
-import { phoneIn } from './support/phone';
+import { phoneIn, toServer } from './support/phone';
 import { tour } from './support/tour';
 
 async function punchesOnServer(demo) {
@@ -59,10 +59,7 @@ test('check 11: switching to Arabic mirrors the layout at once', async ({ phone,
 
 test('a queued punch survives a restart with the server out of reach', async ({ phone, page, demo }) => {
   await phone.signIn('employee');
-  await page.route(
-    (url) => !url.pathname.startsWith('/app'),
-    (route) => route.abort(),
-  );
+  await page.route(toServer, (route) => route.abort());
   await phone.tap('Clock in');
   await expect(phone.text('1 queued')).toBeVisible();
   await page.reload();

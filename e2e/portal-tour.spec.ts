@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { DESKTOP, openPortal } from './support/portal';
-import { inspect } from './support/tour';
+import { inspect, isThorough, savePicture } from './support/tour';
 
 const LOOKS = [
   { locale: 'en', viewport: DESKTOP },
@@ -10,7 +10,7 @@ const LOOKS = [
 ];
 const OPENED_IN_TOUR = ['#timesheets', '#people', '#templates', '#selfies'];
 
-for (const { locale, viewport } of process.env.ALL_SIZES ? LOOKS : LOOKS.slice(0, 2)) {
+for (const { locale, viewport } of isThorough ? LOOKS : LOOKS.slice(0, 2)) {
   test.describe(`${locale} at ${viewport.width} px`, () => {
     test.use({ locale, viewport, reducedMotion: 'reduce' });
     test('tour: the portal', async ({ page, demo }) => {
@@ -18,7 +18,8 @@ for (const { locale, viewport } of process.env.ALL_SIZES ? LOOKS : LOOKS.slice(0
       const portal = await openPortal(page, demo.origin);
       async function look(name) {
         await expect(page.locator('.mantine-Loader-root, .mantine-Skeleton-root')).toHaveCount(0);
-        await inspect(page, `portal-${name}`, locale);
+        await savePicture(page, `portal-${name}.${locale}-${viewport.width}`);
+        await inspect(page, name);
       }
 
       await expect(page.getByRole('table')).toBeVisible();

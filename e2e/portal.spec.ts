@@ -5,6 +5,7 @@ import { PEOPLE } from '../server/src/demo/cast';
 import { apiAs, startCommand, WORKFORCE } from './support/command';
 import { expect, test, today } from './support/fixtures';
 import { DESKTOP, openPortal } from './support/portal';
+import { clockIn, hire } from './support/staff';
 
 const GATE = { lat: 24.7743, lng: 46.7386, accuracyM: 10 };
 
@@ -238,6 +239,33 @@ test('what the admin sets up reaches a phone, and what the phone sends comes bac
     actorId: admin.user.id,
     reason: 'Phone was lost',
   });
+});
+
+test('an admin settles an Open day of someone with no supervisor, and voids the punch again', async ({
+  page,
+  demo,
+}) => {
+  const adel = await hire(demo, 'Adel Zaki', { supervisorId: null });
+  const date = today(-2);
+  await clockIn(adel, new Date(`${date}T08:00+03:00`).toISOString());
+  const portal = await openPortal(page, demo.origin);
+  await portal.go('Timesheets');
+  await portal.fill({ From: date });
+  await expect(portal.row('Adel Zaki')).toContainText('No clock-out');
+  await portal.press('Adel Zaki');
+  await portal.panel.getByRole('row').getByRole('button').first().click();
+  await portal.fill({ Time: '17:00', Reason: 'Gate log' });
+  await portal.press('Save');
+  await expect(portal.panel).toContainText('Worked 9');
+
+  await portal.press('Void');
+  await portal.fill({ Reason: 'Wrong day' });
+  await portal.press('Void punch');
+  await expect(portal.panel).toContainText('Voided');
+  expect((await adel.get('/audit')).entries).toMatchObject([
+    { action: 'delete', actorId: PEOPLE.admin.id, reason: 'Wrong day' },
+    { action: 'create', actorId: PEOPLE.admin.id, reason: 'Gate log' },
+  ]);
 });
 
 test('settings and a selfie verdict are saved, the language switches at once, and a reset password ends the sign-in', async ({

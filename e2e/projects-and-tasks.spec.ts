@@ -1,5 +1,5 @@
-import { SITES } from '../server/src/demo/cast';
 import { AT_SITE, expect, test, today } from './support/fixtures';
+import { clockIn } from './support/staff';
 import { tour } from './support/tour';
 
 function punchOn(page, phone, project, action) {
@@ -16,9 +16,8 @@ test('a shift shares its position, then moves between projects offline', async (
   context,
 }) => {
   const employee = await demo.as('employee');
-  const [at, sentAt] = [Date.now() - 360_000, Date.now()].map((ms) => new Date(ms).toISOString());
-  const { lat, lng } = SITES.northGate;
-  await employee.post('/punches', { kind: 'in', at, sentAt, lat, lng, accuracyM: 9 });
+  const at = new Date(Date.now() - 360_000).toISOString();
+  await clockIn(employee, at);
 
   const ping = page.waitForResponse('**/pings');
   const readAhead = page.waitForResponse('**/teammates');

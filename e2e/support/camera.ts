@@ -3,10 +3,10 @@ import { drawPortrait } from '../../server/src/selfies/portrait';
 import { SAMPLE_EMPLOYEE } from '../../server/src/selfies/sitters';
 
 /** A drawn face as a phone's sensor would save it: large, on its side, with the turn and a name in its EXIF. */
-export function cameraFile(pose = 2) {
+export function cameraFile(pose = 2, longEdge = 2000) {
   return sharp(Buffer.from(drawPortrait(SAMPLE_EMPLOYEE, pose)))
     .rotate(-90)
-    .resize(2000, 1500)
+    .resize(longEdge, longEdge * 0.75)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD0: { Artist: 'camera-owner' } })
     .jpeg()

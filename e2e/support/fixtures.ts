@@ -6,6 +6,7 @@ import { addDays } from '@workforce/core/dates';
 import { dateInZone } from '@workforce/core/zone';
 import { SITES } from '../../server/src/demo/cast';
 import { apiAs, startCommand } from './command';
+import { enlargeText } from './large-text';
 import { phoneIn } from './phone';
 
 export { expect };
@@ -23,6 +24,7 @@ export const today = (offset = 0) => addDays(dateInZone(Date.now(), 'Asia/Riyadh
 export const test = base.extend({
   geolocation: AT_SITE,
   permissions: [['geolocation'], { scope: 'test' }],
+  textScale: [1, { option: true }],
 
   folder: async ({}, provide) => {
     const folder = mkdtempSync(join(tmpdir(), 'workforce-'));
@@ -50,9 +52,10 @@ export const test = base.extend({
   },
 
   /** The app, freshly installed. The unlock's stand-in passes, unless `phone.unlocks` is set to false. */
-  phone: async ({ page, demo, locale }, provide) => {
+  phone: async ({ page, demo, locale, textScale }, provide) => {
     const phone = { ...phoneIn(page, locale.startsWith('ar') ? 'ar' : 'en'), unlocks: true };
     page.on('dialog', (dialog) => (phone.unlocks ? dialog.accept() : dialog.dismiss()));
+    if (textScale !== 1) await enlargeText(page, textScale);
     await page.goto(`${demo.origin}/app/`);
     await provide(phone);
   },

@@ -5,9 +5,13 @@ import { SAMPLE_PASSWORD } from '../../server/src/demo/cast';
 
 const load = createRequire(import.meta.url);
 
+export const catalog = (language) => load(`../../mobile/locales/compiled/${language}.ts`).messages;
+
+export const toServer = (url) => !url.pathname.startsWith('/app/');
+
 /** Drives the app in a page or a frame. Texts are given in English, and looked up in the phone's language. */
 export function phoneIn(scope, language = 'en') {
-  const { messages } = load(`../../mobile/locales/compiled/${language}.ts`);
+  const messages = catalog(language);
   const i18n = setupI18n({
     locale: language,
     locales: language === 'ar' ? 'ar-EG' : 'en',
@@ -42,6 +46,13 @@ export function phoneIn(scope, language = 'en') {
       await phone.field('Password').fill(password);
       await phone.tap('Sign in');
       await expect(role('tab', 'Home')).toBeVisible();
+    },
+    async signOut() {
+      await phone.tab('Profile');
+      await phone.tap('Sign out');
+      await role('dialog', 'Sign out?')
+        .getByRole('button', { name: t('Sign out') })
+        .click();
     },
   };
   return phone;

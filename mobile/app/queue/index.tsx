@@ -28,7 +28,13 @@ function WhyWaiting({ head }: { head: OutboxItem }): ReactElement {
       tone="pending"
       icon="cloud-offline"
       title={connected ? problemText(head.lastError ?? 'phone_storage') : i18n._('The phone is offline.')}
-      detail={i18n._('Everything here is safe on this phone. Next try in {wait}.', { wait })}
+      detail={
+        connected
+          ? i18n._('Everything here is safe on this phone. Next try in {wait}.', { wait })
+          : i18n._(
+              'Everything here is safe on this phone. Open the app when you have signal, and it is sent.',
+            )
+      }
     />
   );
 }

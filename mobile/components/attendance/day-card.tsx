@@ -11,7 +11,7 @@ import { formatDuration, formatTime } from '@/utils/format';
 import { dayLook, planText } from './looks';
 import { TimeBar } from './time-bar';
 
-export const NO_FIGURE = '–';
+const NO_FIGURE = '–';
 
 export function DayCard({ day }: { day: AttendanceDay }): ReactElement {
   const { org } = useConfig();

@@ -24,6 +24,7 @@ export function PunchRow({ punch, date, queued, children }: Props): ReactElement
   const countedTone = punch.kind === 'in' ? 'good' : 'pending';
   return (
     <Row
+      topAligned
       icon={isManual ? 'create-outline' : directionIcon}
       tone={punch.mark ? 'neutral' : countedTone}
       title={joinFacts(punchKindLabel(punch.kind), formatTimeOn(date, punch.at, org.timezone))}

@@ -23,10 +23,12 @@ interface PickerProps {
   onChange: (value: string) => void;
   /** A phone's picker cannot choose nothing, so such a field gets a button that empties it. */
   optional?: boolean;
+  /** Where the picker opens while the field is empty. The present, unless given. */
+  suggestion?: string;
 }
 
 /** A date, `YYYY-MM-DD`, or a time, `HH:MM`, on the organisation's clock. Empty until chosen. */
-export function MomentPicker({ mode, value, onChange, optional, ...frame }: PickerProps): ReactElement {
+export function MomentPicker({ mode, value, onChange, optional, suggestion, ...frame }: PickerProps): ReactElement {
   const today = useToday();
   const timeNow = timeInZone(useNow(), useConfig().org.timezone);
   const shown = value && (mode === 'date' ? formatDate(value, 'withYear') : formatClockTime(value));
@@ -38,7 +40,7 @@ export function MomentPicker({ mode, value, onChange, optional, ...frame }: Pick
             mode={mode}
             label={frame.label}
             value={value}
-            suggestion={mode === 'date' ? today : timeNow}
+            suggestion={suggestion || (mode === 'date' ? today : timeNow)}
             onChange={onChange}
           >
             <Inline style={[fieldStyles.box, !!frame.error && fieldStyles.invalid]}>
@@ -67,7 +69,7 @@ export function MomentPicker({ mode, value, onChange, optional, ...frame }: Pick
 }
 
 export function MomentField<Values extends FieldValues>(
-  props: FieldProps<Values, string> & Pick<PickerProps, 'mode'>,
+  props: FieldProps<Values, string> & Pick<PickerProps, 'mode' | 'suggestion'>,
 ): ReactElement {
   const { value, onChange, frame } = useField(props);
   return (
@@ -75,6 +77,7 @@ export function MomentField<Values extends FieldValues>(
       mode={props.mode}
       value={value ?? ''}
       onChange={onChange}
+      suggestion={props.suggestion}
       optional={!props.required}
       {...frame}
     />

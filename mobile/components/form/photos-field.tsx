@@ -6,6 +6,7 @@ import { PhotoView } from '@/components/photo/stored-photo';
 import { photoName, THUMBNAIL } from '@/components/photo/thumbnails';
 import { Button, IconButton } from '@/components/ui/button';
 import { Inline } from '@/components/ui/layout';
+import { space } from '@/constants/theme';
 import type { DraftKeeper } from '@/hooks/use-draft-keeper';
 import { useTakePhoto } from '@/hooks/use-take-photo';
 import type { Photo } from '@/offline/photos';
@@ -36,7 +37,7 @@ export function PhotosField<Values extends FieldValues>(props: Props<Values>): R
   return (
     <FieldFrame {...frame}>
       {photos.length > 0 && (
-        <Inline wrap>
+        <Inline wrap style={styles.photos}>
           {photos.map((photo, index) => (
             <View key={photo.id}>
               <PhotoView photo={photo} label={photoName(frame.label, index)} style={THUMBNAIL} />
@@ -67,4 +68,7 @@ export function PhotosField<Values extends FieldValues>(props: Props<Values>): R
   );
 }
 
-const styles = StyleSheet.create({ remove: { position: 'absolute', top: 2, end: 2 } });
+const styles = StyleSheet.create({
+  photos: { marginBottom: space.xs },
+  remove: { position: 'absolute', bottom: 0, end: 0 },
+});

@@ -1,7 +1,9 @@
+import { i18n } from '@lingui/core';
 import { plotPoints } from '@workforce/core/plot';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colours, space } from '@/constants/theme';
+import { Caption } from '@/components/ui/text';
+import { colours, space, tones } from '@/constants/theme';
 import { MAP_HEIGHT, MarkerPin, type MarkersProps, PIN_SIZE } from './marker-pin';
 
 const GROUND_HEIGHT = MAP_HEIGHT - 2 * space.sm;
@@ -25,6 +27,9 @@ export function PlainGround({ markers, onPress }: MarkersProps): ReactElement {
           </View>
         ))}
       </View>
+      <Caption centred colour={tones.neutral.text}>
+        {i18n._('No street map here. North is up.')}
+      </Caption>
     </View>
   );
 }

@@ -8,6 +8,8 @@ import { Pill, type PillProps } from './pill';
 import { Caption, Text } from './text';
 import { Touchable } from './touchable';
 
+const DISC = 42;
+
 export interface RowProps {
   title: string;
   detail?: string;
@@ -20,6 +22,8 @@ export interface RowProps {
   /** Marks under the text, such as flags. */
   tags?: readonly PillProps[];
   trailing?: ReactNode;
+  /** Keeps the disc and the pill beside the title, however much stands under it. */
+  topAligned?: boolean;
   onPress?: () => void;
   children?: ReactNode;
 }
@@ -35,6 +39,7 @@ export function Row({
   pill,
   tags = [],
   trailing,
+  topAligned,
   onPress,
   children,
 }: RowProps): ReactElement {
@@ -42,10 +47,10 @@ export function Row({
   const isLarge = useLargeText();
   const marks = isLarge && pill ? [pill, ...tags] : tags;
   const content = (
-    <Inline gap="md">
-      {leading ?? (icon && !isLarge && <IconDisc name={icon} tone={tone} />)}
+    <Inline gap="md" style={topAligned && styles.topAligned}>
+      {leading ?? (icon && !isLarge && <IconDisc name={icon} tone={tone} size={DISC} />)}
       <Stack gap="xs" grow>
-        <View>
+        <View style={topAligned && styles.besideDisc}>
           {!!overline && <Caption>{overline}</Caption>}
           <Text weight="semibold">{title}</Text>
           {!!detail && <Caption>{detail}</Caption>}
@@ -60,7 +65,7 @@ export function Row({
         {children}
       </Stack>
       {pill && !isLarge && (
-        <View style={styles.pill}>
+        <View style={[styles.pill, topAligned && styles.besideDisc]}>
           <Pill {...pill} />
         </View>
       )}
@@ -78,4 +83,8 @@ export function CardRow(props: RowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ pill: { maxWidth: '40%' } });
+const styles = StyleSheet.create({
+  pill: { maxWidth: '40%' },
+  topAligned: { alignItems: 'flex-start' },
+  besideDisc: { minHeight: DISC, justifyContent: 'center' },
+});

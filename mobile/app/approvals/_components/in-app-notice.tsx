@@ -14,7 +14,8 @@ import {
   notifyOfSyncResults,
 } from '../notification-channel';
 
-const SHOWN_MS = 6 * SECOND_MS;
+/** It covers the screen's title, so news that asks for nothing goes sooner. */
+const SHOWN_MS = { synced: 3 * SECOND_MS, refused: 6 * SECOND_MS, approvals: 6 * SECOND_MS };
 
 function noticeOf(event: NotificationEvent): { tone: Tone; title: string } {
   if (event.type === 'refused') {
@@ -58,7 +59,7 @@ export function InAppNotice(): ReactElement | null {
   useEffect(() => {
     if (!event) return undefined;
     AccessibilityInfo.announceForAccessibility(noticeOf(event).title);
-    const timer = setTimeout(() => setEvent(null), SHOWN_MS);
+    const timer = setTimeout(() => setEvent(null), SHOWN_MS[event.type]);
     return () => clearTimeout(timer);
   }, [event]);
   return (

@@ -17,6 +17,7 @@ import { punchKindLabel } from '@/components/attendance/looks';
 import { SegmentField, SelectField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { MomentField } from '@/components/form/moment-field';
+import { ReasonField } from '@/components/form/reason-field';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { SideBySide } from '@/components/ui/side-by-side';
@@ -31,7 +32,6 @@ import { basedOn, editPunchWrite, manualPunchWrite } from '../punch-writes';
 import { punchRefusals } from '../refusals';
 import { useRereadOnShow } from '../use-records';
 import { DayChangeCard, DayPreview } from './day-preview';
-import { ReasonField } from './reason-field';
 
 const MAX_PREVIEW_DAYS = 62;
 

@@ -6,6 +6,7 @@ import type { Punch } from '@workforce/core/punch';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/form/form-sheet';
+import { ReasonField } from '@/components/form/reason-field';
 import { Button } from '@/components/ui/button';
 import { Inline } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
@@ -20,7 +21,6 @@ import { basedOn, voidPunchWrite } from '../punch-writes';
 import { useReport } from '../use-records';
 import { DayPreview } from './day-preview';
 import { ManualPunchSheet } from './manual-punch-sheet';
-import { ReasonField } from './reason-field';
 
 function VoidSheet({
   person,

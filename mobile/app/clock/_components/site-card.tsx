@@ -7,6 +7,7 @@ import { CardRow } from '@/components/ui/row';
 import { Caption } from '@/components/ui/text';
 import { colours, radii, tones } from '@/constants/theme';
 import { useConfig } from '@/hooks/auth/use-account';
+import { useLargeText } from '@/hooks/use-large-text';
 import { formatDistance, isolate, joinFacts } from '@/utils/format';
 import type { FixState } from '../use-live-fix';
 
@@ -37,13 +38,14 @@ function Dial({ from, match }: { from: Point; match: SiteMatch }): ReactElement 
 
 export function SiteCard({ fix, roughAccuracyM }: FixState): ReactElement {
   const { org, sites } = useConfig();
+  const hasRoom = !useLargeText();
   if (!fix) {
     const progress = roughAccuracyM
       ? i18n._('Accurate to {distance} so far. A punch needs 100 m.', {
           distance: formatDistance(roughAccuracyM),
         })
       : i18n._('This works with no signal, and takes up to 45 seconds.');
-    const spinner = <ActivityIndicator aria-hidden size="large" color={colours.hero} style={styles.dial} />;
+    const spinner = <ActivityIndicator aria-hidden size="large" color={colours.hero} style={hasRoom && styles.dial} />;
     return <CardRow leading={spinner} title={i18n._('Looking for GPS')} detail={progress} />;
   }
 
@@ -59,7 +61,7 @@ export function SiteCard({ fix, roughAccuracyM }: FixState): ReactElement {
     );
   return (
     <CardRow
-      leading={<Dial from={fix} match={match} />}
+      leading={hasRoom && <Dial from={fix} match={match} />}
       overline={i18n._('Nearest site')}
       title={isolate(match.site.name)}
       detail={joinFacts(i18n._('{distance} away', { distance: formatDistance(match.distanceM) }), accuracy)}

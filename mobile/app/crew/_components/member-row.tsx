@@ -1,5 +1,6 @@
 import { i18n } from '@lingui/core';
 import type { IsoDate } from '@workforce/core/dates';
+import { dateInZone } from '@workforce/core/zone';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { flagTag, planText, queuedLook } from '@/components/attendance/looks';
@@ -32,10 +33,12 @@ export const MemberRow = memo(function MemberRow({ member, today, selected, onTo
   const navigator = useNavigator();
   const { id, name, since, lastLocationAt, clock } = member;
   const person = { id, name };
-  const times = joinFacts(
+  const times = [
     since && clock !== 'forgotten' && i18n._('Since {time}', { time: formatTimeOn(today, since, timezone) }),
     lastLocationAt && i18n._('Located {time}', { time: formatTimeOn(today, lastLocationAt, timezone) }),
-  );
+  ];
+  // With their dates, the two are too long for one line.
+  const lines = since && dateInZone(Date.parse(since), timezone) !== today ? times : [joinFacts(...times)];
   return (
     <Card gap="sm" style={selected && styles.selected}>
       <Inline gap="none">
@@ -47,7 +50,7 @@ export const MemberRow = memo(function MemberRow({ member, today, selected, onTo
         <Stack grow>
           <Row
             title={name}
-            detail={[planText(member.plan), times].filter(Boolean).join('\n')}
+            detail={[planText(member.plan), ...lines].filter(Boolean).join('\n')}
             pill={statusLook(member.status)}
             tags={tagsOf(member)}
             onPress={() => navigator.navigate('personAttendance', { person })}

@@ -15,12 +15,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { formatDays } from '@/app/approvals/wording';
 import { requestWrite } from '@/app/approvals/writes';
 import { CheckField, SelectField } from '@/components/form/choice-fields';
+import { DateRangeFields } from '@/components/form/date-range-fields';
 import { FormSheet } from '@/components/form/form-sheet';
-import { MomentField } from '@/components/form/moment-field';
 import { TextField } from '@/components/form/text-field';
 import { Fact } from '@/components/ui/figures';
 import { Card } from '@/components/ui/layout';
-import { SideBySide } from '@/components/ui/side-by-side';
 import { Caption } from '@/components/ui/text';
 import { newId } from '@/device/ids';
 import { useTimeline } from '@/hooks/api/attendance';
@@ -106,26 +105,7 @@ export function LeaveSheet({ onClose }: { onClose: () => void }): ReactElement {
         options={ledger.types.map((option) => ({ value: option.id, label: localName(option) }))}
         required
       />
-      <SideBySide>
-        <MomentField
-          control={control}
-          name="start"
-          mode="date"
-          label={i18n._('Start date')}
-          required
-          check={(start) => (isInReach(start, today) ? undefined : i18n._('Check the year.'))}
-        />
-        {!asked.halfDay && (
-          <MomentField
-            control={control}
-            name="end"
-            mode="date"
-            label={i18n._('End date')}
-            required
-            check={(_, values) => checkEnd(values)}
-          />
-        )}
-      </SideBySide>
+      <DateRangeFields control={control} first={{ name: 'start', label: i18n._('Start date'), check: (start) => (isInReach(start, today) ? undefined : i18n._('Check the year.')) }} last={{ name: 'end', label: i18n._('End date'), check: (_, values) => checkEnd(values) }} oneDay={asked.halfDay} />
       <CheckField control={control} name="halfDay" label={i18n._('Half a day')} />
       {type && cost && (
         <Card gap="xs">

@@ -5,10 +5,9 @@ import { type Assignment, assignmentRota, WEEKDAYS } from '@workforce/core/rota'
 import { type ReactElement, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { CheckField, SelectField } from '@/components/form/choice-fields';
+import { DateRangeFields } from '@/components/form/date-range-fields';
 import { FormSheet } from '@/components/form/form-sheet';
-import { MomentField } from '@/components/form/moment-field';
 import { PeopleField } from '@/components/form/people-field';
-import { SideBySide } from '@/components/ui/side-by-side';
 import { ReadPlaceholder } from '@/components/ui/states';
 import { useReports } from '@/hooks/api/reports';
 import { useConfig, useToday } from '@/hooks/auth/use-account';
@@ -95,17 +94,7 @@ export function AssignSheet({ range, onSaved, onClose }: Props): ReactElement {
         options={shifts.map((shift) => ({ value: shift.id, label: shiftText(shift) }))}
         check={(_, all) => (lacksShift(all) ? i18n._('Choose a shift.') : undefined)}
       />
-      <SideBySide>
-        <MomentField control={control} name="from" mode="date" label={i18n._('From')} required />
-        <MomentField
-          control={control}
-          name="to"
-          mode="date"
-          label={i18n._('To')}
-          required
-          check={(_, all) => rangeProblem(all)}
-        />
-      </SideBySide>
+      <DateRangeFields control={control} first={{ name: 'from', label: i18n._('From') }} last={{ name: 'to', label: i18n._('To'), check: (_, all) => rangeProblem(all) }} />
       <WeekdaysField control={control} name="offWeekdays" label={i18n._('Off days')} />
       <ReadPlaceholder read={reports} />
       <PeopleField

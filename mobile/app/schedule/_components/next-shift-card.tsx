@@ -1,6 +1,7 @@
 import { i18n } from '@lingui/core';
 import { addDays, type IsoDate } from '@workforce/core/dates';
 import { nextShift } from '@workforce/core/schedule-view';
+import { windowsOf, workDateAt } from '@workforce/core/stays';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
@@ -20,13 +21,17 @@ export function NextShiftCard(): ReactElement | null {
   const { timezone } = useConfig().org;
   const navigator = useNavigator();
   const today = useToday();
+  const yesterday = addDays(today, -1);
   const now = useNow();
   const { plans, changed } = useKeptPlans();
   // Beyond a month that is not downloaded, a later shift could pass for the next one.
   const coming = plans
     .filter(({ date }) => date >= today)
     .filter(({ date }, index) => date === addDays(today, index));
-  const next = nextShift(coming, now, timezone);
+  const soonest = nextShift(coming, now, timezone);
+  const recent = plans.filter(({ date }) => date === today || date === yesterday);
+  // The hero above already shows the current day's shift.
+  const next = soonest?.date === workDateAt(now, windowsOf(recent, timezone), timezone) ? null : soonest;
   const changes = changed.filter((date) => date >= today);
   const [firstChange] = changes;
   if (!next && !firstChange) return null;

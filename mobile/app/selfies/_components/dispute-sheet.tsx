@@ -3,9 +3,7 @@ import type { Selfie } from '@workforce/core/selfies';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/form/form-sheet';
-import { TextField } from '@/components/form/text-field';
-import { Button } from '@/components/ui/button';
-import { Inline } from '@/components/ui/layout';
+import { ReasonField } from '@/components/form/reason-field';
 import { Text } from '@/components/ui/text';
 import { colours } from '@/constants/theme';
 import { isolate } from '@/utils/format';
@@ -33,24 +31,7 @@ export function DisputeSheet({ selfie, onClose }: { selfie: Selfie; onClose: () 
           name: isolate(selfie.person.name),
         })}
       </Text>
-      <Inline wrap>
-        {usualReasons.map((reason) => (
-          <Button
-            key={reason}
-            compact
-            variant="secondary"
-            label={reason}
-            onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
-          />
-        ))}
-      </Inline>
-      <TextField
-        control={form.control}
-        name="reason"
-        label={i18n._('Reason')}
-        required
-        input={{ multiline: true }}
-      />
+      <ReasonField control={form.control} name="reason" required common={usualReasons} />
     </FormSheet>
   );
 }

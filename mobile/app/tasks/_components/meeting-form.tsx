@@ -9,6 +9,7 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { MomentField } from '@/components/form/moment-field';
 import { PeopleField } from '@/components/form/people-field';
 import { TextField } from '@/components/form/text-field';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { ReadPlaceholder } from '@/components/ui/states';
 import { newId } from '@/device/ids';
 import { useRead } from '@/hooks/api/reads';
@@ -89,15 +90,17 @@ export function MeetingForm({
     >
       <TextField control={control} name="title" label={i18n._('Title')} required />
       <MomentField control={control} name="date" mode="date" label={i18n._('Date')} required />
-      <MomentField control={control} name="startTime" mode="time" label={i18n._('Starts at')} required />
-      <MomentField
-        control={control}
-        name="endTime"
-        mode="time"
-        label={i18n._('Ends at')}
-        required
-        check={checkEnd}
-      />
+      <SideBySide>
+        <MomentField control={control} name="startTime" mode="time" label={i18n._('Starts at')} required />
+        <MomentField
+          control={control}
+          name="endTime"
+          mode="time"
+          label={i18n._('Ends at')}
+          required
+          check={checkEnd}
+        />
+      </SideBySide>
       <MomentField control={control} name="endDate" mode="date" label={i18n._('End date, if later')} />
       <TextField control={control} name="place" label={i18n._('Place')} />
       <ReadPlaceholder read={team} />

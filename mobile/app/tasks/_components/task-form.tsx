@@ -8,6 +8,7 @@ import { SegmentField, SelectField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { MomentField } from '@/components/form/moment-field';
 import { TextField } from '@/components/form/text-field';
+import { SideBySide } from '@/components/ui/side-by-side';
 import { newId } from '@/device/ids';
 import { useReports } from '@/hooks/api/reports';
 import { useEnqueue } from '@/hooks/api/writes';
@@ -81,8 +82,10 @@ export function TaskForm({
           options={assignees.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
-      <MomentField control={control} name="date" mode="date" label={i18n._('Deadline')} required />
-      <MomentField control={control} name="time" mode="time" label={i18n._('Due at')} required />
+      <SideBySide>
+        <MomentField control={control} name="date" mode="date" label={i18n._('Deadline')} required />
+        <MomentField control={control} name="time" mode="time" label={i18n._('Due at')} required />
+      </SideBySide>
       <SegmentField
         control={control}
         name="priority"

@@ -1,9 +1,7 @@
 import { i18n } from '@lingui/core';
-import type { DayFigures, SheetPerson } from '@workforce/core/timesheet';
+import type { DayFigures } from '@workforce/core/timesheet';
 import { formatDuration, formatMoment } from '../../locales/format';
 import type { Column } from '../../ui/data-table';
-
-export const nameAndUsername = ({ name, username }: SheetPerson): string => `${name} ${username}`;
 
 export const durationCell = (minutes: number): string => (minutes > 0 ? formatDuration(minutes) : '');
 

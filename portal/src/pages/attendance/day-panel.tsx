@@ -1,36 +1,43 @@
 import { i18n } from '@lingui/core';
-import { Group, Text, Title } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import type { Attendance, AttendanceDay } from '@workforce/core/attendance';
-import { type IsoDate, toInstant } from '@workforce/core/dates';
+import type { IsoDate } from '@workforce/core/dates';
+import { canVoid } from '@workforce/core/manual-punch';
 import type { Person } from '@workforce/core/organisation';
-import { type PunchKind, syncDelayMin } from '@workforce/core/punch';
-import { momentInZone } from '@workforce/core/zone';
-import type { ReactNode } from 'react';
-import { send, withQuery } from '../../api/client';
+import { type Punch, syncDelayMin } from '@workforce/core/punch';
+import { type ReactNode, useState } from 'react';
+import { withQuery } from '../../api/client';
 import { useConfig, useNameOf, useRead } from '../../api/reads';
-import { optionsFrom } from '../../form/field';
-import { Form } from '../../form/form';
-import { choice, date as dateInput, note, time } from '../../form/inputs';
 import { formatDate, formatDuration, formatMoment, isolate, listOf } from '../../locales/format';
-import { DataTable } from '../../ui/data-table';
+import { type Column, DataTable } from '../../ui/data-table';
 import { Loaded } from '../../ui/loaded';
-import { Notice } from '../../ui/notice';
 import { Panel } from '../../ui/panel';
 import { Tag } from '../../ui/tag';
 import { DayTag, punchLabels, sourceLabels, warningTags } from '../labels';
+import { ManualPunchForm, VoidPanel } from './punch-forms';
 
-function Punches({ day }: { day: AttendanceDay }): ReactNode {
-  const { org, sites } = useConfig();
+const punchText = ({ kind, at }: Punch, zone: string, date?: IsoDate): string =>
+  `${punchLabels()[kind]} ${formatMoment(at, zone, date)}`;
+
+function Punches({ day, onVoid }: { day: AttendanceDay; onVoid: (punch: Punch) => void }): ReactNode {
+  const { org, sites, user } = useConfig();
   const nameOf = useNameOf();
+  const mayVoid = (punch: Punch): boolean => canVoid(punch) && punch.userId !== user.id;
+  const actions: Column<Punch> = [
+    i18n._('Action'),
+    (punch) =>
+      mayVoid(punch) && (
+        <Button variant="default" onClick={() => onVoid(punch)}>
+          {i18n._('Void')}
+        </Button>
+      ),
+  ];
   return (
     <DataTable
       rows={day.punches}
       empty={i18n._('No punches on this day.')}
       columns={[
-        [
-          i18n._('Punch'),
-          ({ kind, at }) => `${punchLabels()[kind]} ${formatMoment(at, org.timezone, day.date)}`,
-        ],
+        [i18n._('Punch'), (punch) => punchText(punch, org.timezone, day.date)],
         [i18n._('Site'), ({ siteId }) => sites.find(({ id }) => id === siteId)?.name],
         [
           i18n._('Source'),
@@ -42,57 +49,9 @@ function Punches({ day }: { day: AttendanceDay }): ReactNode {
           i18n._('Flags'),
           (punch) => warningTags([...punch.flags, punch.mark, syncDelayMin(punch) > 0 && 'delayed']),
         ],
+        ...(day.punches.some(mayVoid) ? [actions] : []),
       ]}
     />
-  );
-}
-
-/** Being an admin gives sight of everyone. Entering a punch needs a place above the person in the reporting line. */
-function ManualPunch({ userId, day }: { userId: string; day: AttendanceDay }): ReactNode {
-  const { timezone } = useConfig().org;
-  const reports = useRead<{ people: Person[] }>('/reports').data?.people;
-  if (!reports) return null;
-  if (!reports.some(({ id }) => id === userId)) {
-    return (
-      day.flags.includes('forgotten_out') && (
-        <Notice tone="warning">
-          {i18n._(
-            'To settle this day, their supervisor or manager enters the missing clock-out, or they request a correction in the app.',
-          )}
-        </Notice>
-      )
-    );
-  }
-  return (
-    <>
-      <Title order={2}>{i18n._('Add a manual punch')}</Title>
-      <Form<{ kind: PunchKind; date: IsoDate; at: string; reason: string }>
-        key={day.punches.length}
-        initial={{ kind: day.open ? 'out' : 'in', date: day.date, at: '', reason: '' }}
-        fields={[
-          { name: 'kind', label: i18n._('Punch'), input: choice(optionsFrom(punchLabels())) },
-          { name: 'date', label: i18n._('Date'), input: dateInput },
-          { name: 'at', label: i18n._('Time'), input: time },
-          {
-            name: 'reason',
-            label: i18n._('Reason'),
-            hint: i18n._('It goes into the audit trail with your name.'),
-            input: note,
-          },
-        ]}
-        submit={({ kind, date, at, reason }, id) =>
-          send('POST', '/punches', {
-            id,
-            source: 'manual',
-            userId,
-            kind,
-            reason,
-            at: toInstant(momentInZone(date, at, timezone)),
-          })
-        }
-        savedText={i18n._('Saved.')}
-      />
-    </>
   );
 }
 
@@ -106,6 +65,12 @@ export function DayPanel({
   onClose: () => void;
 }): ReactNode {
   const read = useRead<Attendance>(withQuery('/attendance', { userId: person.id, from: date, to: date }));
+  const { org, user } = useConfig();
+  const [voiding, setVoiding] = useState<Punch | null>(null);
+  if (voiding) {
+    const description = listOf([isolate(person.name), punchText(voiding, org.timezone)]);
+    return <VoidPanel punch={voiding} description={description} onClose={() => setVoiding(null)} />;
+  }
   return (
     <Panel wide title={person.name} onClose={onClose}>
       <Loaded read={read}>
@@ -117,8 +82,14 @@ export function DayPanel({
                 <DayTag day={day} />
                 <Tag>{i18n._('Worked {duration}', { duration: formatDuration(day.workedMin) })}</Tag>
               </Group>
-              <Punches day={day} />
-              <ManualPunch userId={person.id} day={day} />
+              <Punches day={day} onVoid={setVoiding} />
+              {person.id === user.id ? (
+                <Text c="dimmed">
+                  {i18n._('Only your supervisor or another admin can change your own punches.')}
+                </Text>
+              ) : (
+                <ManualPunchForm userId={person.id} day={day} />
+              )}
             </>
           )
         }

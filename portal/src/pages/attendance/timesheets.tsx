@@ -10,15 +10,15 @@ import { useConfig, useEveryone, useRead, useToday } from '../../api/reads';
 import { formatDate, formatNumber } from '../../locales/format';
 import { DataTable } from '../../ui/data-table';
 import { Download } from '../../ui/download';
-import { FilteredTable } from '../../ui/filtered-table';
 import { RangeFilter, rangeProblem, useRange } from '../../ui/filters';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
 import { Page } from '../../ui/page';
 import { Panel } from '../../ui/panel';
 import { DayTag, warningTags } from '../labels';
-import { durationCell, nameAndUsername, timeColumns } from './columns';
+import { durationCell, timeColumns } from './columns';
 import { DayPanel } from './day-panel';
+import { EveryoneTable } from './everyone-table';
 
 const MONTH_DAYS = 31;
 
@@ -101,31 +101,23 @@ export function TimesheetsPage(): ReactNode {
           )}
         </Notice>
       )}
-      <Loaded read={read}>
-        {(rows) => (
-          <FilteredTable
-            rows={rows}
-            empty={i18n._('Nobody here.')}
-            searchText={nameAndUsername}
-            onOpen={setOpen}
-            filters={[
-              [i18n._('Everyone'), () => true],
-              [i18n._('With Open days'), hasOpenDays],
-              [i18n._('With flags'), (row) => row.flags.length + row.delayedPunches > 0],
-            ]}
-            columns={[
-              [i18n._('Name'), (row) => row.name],
-              [i18n._('Present'), (row) => formatNumber(row.present)],
-              [i18n._('Late'), (row) => formatNumber(row.late)],
-              [i18n._('Absent'), (row) => formatNumber(row.absent)],
-              [i18n._('Open days'), (row) => formatNumber(row.openDates.length)],
-              [i18n._('Worked'), (row) => durationCell(row.workedMin)],
-              [i18n._('Overtime'), (row) => durationCell(row.overtimeMin)],
-              [i18n._('Flags'), (row) => warningTags([...row.flags, row.delayedPunches > 0 && 'delayed'])],
-            ]}
-          />
-        )}
-      </Loaded>
+      <EveryoneTable
+        read={read}
+        onOpen={setOpen}
+        filters={[
+          [i18n._('With Open days'), hasOpenDays],
+          [i18n._('With flags'), (row) => row.flags.length + row.delayedPunches > 0],
+        ]}
+        columns={[
+          [i18n._('Present'), (row) => formatNumber(row.present)],
+          [i18n._('Late'), (row) => formatNumber(row.late)],
+          [i18n._('Absent'), (row) => formatNumber(row.absent)],
+          [i18n._('Open days'), (row) => formatNumber(row.openDates.length)],
+          [i18n._('Worked'), (row) => durationCell(row.workedMin)],
+          [i18n._('Overtime'), (row) => durationCell(row.overtimeMin)],
+          [i18n._('Flags'), (row) => warningTags([...row.flags, row.delayedPunches > 0 && 'delayed'])],
+        ]}
+      />
       {open && <PersonDays person={open} range={range} onClose={() => setOpen(null)} />}
     </Page>
   );

@@ -5,14 +5,13 @@ import type { TodayRow } from '@workforce/core/timesheet';
 import { type ReactNode, useState } from 'react';
 import { readAgain, useConfig, useEveryone } from '../../api/reads';
 import { formatMoment } from '../../locales/format';
-import { FilteredTable } from '../../ui/filtered-table';
 import { Icon } from '../../ui/icon';
-import { Loaded } from '../../ui/loaded';
 import { Page } from '../../ui/page';
 import { Tag } from '../../ui/tag';
 import { DayTag, warningTags } from '../labels';
-import { nameAndUsername, timeColumns } from './columns';
+import { timeColumns } from './columns';
 import { DayPanel } from './day-panel';
+import { EveryoneTable } from './everyone-table';
 import { NextSteps } from './next-steps';
 
 const statusTags = (row: TodayRow): ReactNode => (
@@ -47,30 +46,22 @@ export function TodayPage(): ReactNode {
       actions={refresh}
     >
       <NextSteps />
-      <Loaded read={read}>
-        {(rows) => (
-          <FilteredTable
-            rows={rows}
-            empty={i18n._('Nobody here.')}
-            searchText={nameAndUsername}
-            onOpen={setOpen}
-            filters={[
-              [i18n._('Everyone'), () => true],
-              [i18n._('Clocked in'), ({ clock }) => clock === 'in'],
-              [i18n._('Late'), ({ status }) => status === 'late'],
-              [i18n._('Not in yet'), ({ status }) => status === 'scheduled'],
-              [i18n._('Absent'), ({ status }) => status === 'absent'],
-              [i18n._('On leave'), ({ status }) => status === 'leave'],
-            ]}
-            columns={[
-              [i18n._('Name'), ({ name }) => name],
-              [i18n._('Shift'), ({ shiftId }) => shifts.find(({ id }) => id === shiftId)?.name],
-              [i18n._('Status'), statusTags],
-              ...timeColumns(org.timezone),
-            ]}
-          />
-        )}
-      </Loaded>
+      <EveryoneTable
+        read={read}
+        onOpen={setOpen}
+        filters={[
+          [i18n._('Clocked in'), ({ clock }) => clock === 'in'],
+          [i18n._('Late'), ({ status }) => status === 'late'],
+          [i18n._('Not in yet'), ({ status }) => status === 'scheduled'],
+          [i18n._('Absent'), ({ status }) => status === 'absent'],
+          [i18n._('On leave'), ({ status }) => status === 'leave'],
+        ]}
+        columns={[
+          [i18n._('Shift'), ({ shiftId }) => shifts.find(({ id }) => id === shiftId)?.name],
+          [i18n._('Status'), statusTags],
+          ...timeColumns(org.timezone),
+        ]}
+      />
       {open && <DayPanel person={open} date={open.date} onClose={() => setOpen(null)} />}
     </Page>
   );
