@@ -28,7 +28,14 @@ interface PickerProps {
 }
 
 /** A date, `YYYY-MM-DD`, or a time, `HH:MM`, on the organisation's clock. Empty until chosen. */
-export function MomentPicker({ mode, value, onChange, optional, suggestion, ...frame }: PickerProps): ReactElement {
+export function MomentPicker({
+  mode,
+  value,
+  onChange,
+  optional,
+  suggestion,
+  ...frame
+}: PickerProps): ReactElement {
   const today = useToday();
   const timeNow = timeInZone(useNow(), useConfig().org.timezone);
   const shown = value && (mode === 'date' ? formatDate(value, 'withYear') : formatClockTime(value));

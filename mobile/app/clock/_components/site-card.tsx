@@ -45,7 +45,9 @@ export function SiteCard({ fix, roughAccuracyM }: FixState): ReactElement {
           distance: formatDistance(roughAccuracyM),
         })
       : i18n._('This works with no signal, and takes up to 45 seconds.');
-    const spinner = <ActivityIndicator aria-hidden size="large" color={colours.hero} style={hasRoom && styles.dial} />;
+    const spinner = (
+      <ActivityIndicator aria-hidden size="large" color={colours.hero} style={hasRoom && styles.dial} />
+    );
     return <CardRow leading={spinner} title={i18n._('Looking for GPS')} detail={progress} />;
   }
 

@@ -105,7 +105,16 @@ export function LeaveSheet({ onClose }: { onClose: () => void }): ReactElement {
         options={ledger.types.map((option) => ({ value: option.id, label: localName(option) }))}
         required
       />
-      <DateRangeFields control={control} first={{ name: 'start', label: i18n._('Start date'), check: (start) => (isInReach(start, today) ? undefined : i18n._('Check the year.')) }} last={{ name: 'end', label: i18n._('End date'), check: (_, values) => checkEnd(values) }} oneDay={asked.halfDay} />
+      <DateRangeFields
+        control={control}
+        first={{
+          name: 'start',
+          label: i18n._('Start date'),
+          check: (start) => (isInReach(start, today) ? undefined : i18n._('Check the year.')),
+        }}
+        last={{ name: 'end', label: i18n._('End date'), check: (_, values) => checkEnd(values) }}
+        oneDay={asked.halfDay}
+      />
       <CheckField control={control} name="halfDay" label={i18n._('Half a day')} />
       {type && cost && (
         <Card gap="xs">

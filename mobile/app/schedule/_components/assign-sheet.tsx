@@ -94,7 +94,11 @@ export function AssignSheet({ range, onSaved, onClose }: Props): ReactElement {
         options={shifts.map((shift) => ({ value: shift.id, label: shiftText(shift) }))}
         check={(_, all) => (lacksShift(all) ? i18n._('Choose a shift.') : undefined)}
       />
-      <DateRangeFields control={control} first={{ name: 'from', label: i18n._('From') }} last={{ name: 'to', label: i18n._('To'), check: (_, all) => rangeProblem(all) }} />
+      <DateRangeFields
+        control={control}
+        first={{ name: 'from', label: i18n._('From') }}
+        last={{ name: 'to', label: i18n._('To'), check: (_, all) => rangeProblem(all) }}
+      />
       <WeekdaysField control={control} name="offWeekdays" label={i18n._('Off days')} />
       <ReadPlaceholder read={reports} />
       <PeopleField
