@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { device, install, setConnected, signIn, tap } from '@/testing/app';
+import { device, install, restartApp, setConnected, signIn, tap } from '@/testing/app';
 
 const routesAsked = () => new Set(device.network.requests.map((request) => request.split('?')[0]));
 
@@ -17,12 +17,14 @@ async function readAheadEnds() {
   device.network.requests.length = 0;
 }
 
+const withBusy = (busy) => async (deliver) => {
+  const reply = await deliver();
+  return { ...reply, data: reply.data.replace('"busy":false', `"busy":${busy}`) };
+};
+
 function pulse({ busy = false } = {}) {
   setConnected(false);
-  device.network.script.push(async (deliver) => {
-    const reply = await deliver();
-    return { ...reply, data: JSON.stringify({ ...JSON.parse(reply.data), busy }) };
-  });
+  device.network.script.push(withBusy(busy));
   setConnected(true);
 }
 
@@ -52,4 +54,22 @@ test('a busy server still hands over new settings, and the reading ahead waits f
   expect(routesAsked()).not.toContain('GET /forms');
   pulse();
   await waitFor(() => expect(routesAsked()).toContain('GET /forms'));
+});
+
+test('opened in a rush, the app shows its own copy, and reads its months at the first calm pulse', async () => {
+  const worker = await (await install()).addUser();
+  await signIn(worker);
+  await readAheadEnds();
+
+  await worker.punch('in');
+  device.network.script.push(...Array(20).fill(withBusy(true)));
+  restartApp();
+  await waitFor(() => expect(routesAsked()).toContain('GET /config'));
+  await untilQuiet();
+  expect(routesAsked()).not.toContain('GET /attendance');
+  await screen.findByRole('button', { name: 'Clock in' });
+
+  device.network.script.length = 0;
+  pulse();
+  await screen.findByRole('button', { name: 'Clock out' });
 });

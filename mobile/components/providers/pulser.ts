@@ -3,7 +3,7 @@ import type { Pulse } from '@workforce/core/api';
 import { DAY_MS, type IsoDate, monthOf } from '@workforce/core/dates';
 import type { AppConfig } from '@workforce/core/organisation';
 import { dateInZone } from '@workforce/core/zone';
-import { READ_KEY, readQuery } from '@/hooks/api/read-cache';
+import { FRESH_MS, READ_KEY, readQuery } from '@/hooks/api/read-cache';
 import { type AppController, LAST_PULSE } from '@/hooks/auth/app-controller';
 import { type Feature, keptPaths } from '@/hooks/use-features';
 import type { Account } from '@/offline/account';
@@ -38,11 +38,19 @@ export function pulser({ controller, account, queries, features }: SyncParts): (
   let seen: Seen | null = null;
   let pulses = 0;
 
-  function markStale(...path: [string] | []): void {
-    const queryKey = [READ_KEY, ...path];
+  function markStale(queryKey: string[], refetchType: 'active' | 'none' = 'active'): void {
     // An answer that is already on its way may be from before the change.
     void queries.cancelQueries({ queryKey, type: 'inactive' });
-    void queries.invalidateQueries({ queryKey });
+    void queries.invalidateQueries({ queryKey, refetchType });
+  }
+
+  /** A screen says that it shows an old copy only once its own read has failed. */
+  function tryOldReads(): Promise<void> {
+    return queries.refetchQueries({
+      queryKey: [READ_KEY],
+      type: 'active',
+      predicate: (query) => query.state.status === 'success' && query.isStaleByTime(FRESH_MS),
+    });
   }
 
   function isOutdated({ revision, today, config, settledCount }: Seen, pulse: Pulse): boolean {
@@ -67,7 +75,7 @@ export function pulser({ controller, account, queries, features }: SyncParts): (
     for (const [month, count] of Object.entries(punchCounts)) {
       if (count === last.punchCounts[month]) continue;
       for (const path of features.flatMap((one) => one.followPunches?.(last.config, monthOf(month)) ?? [])) {
-        markStale(path);
+        markStale([READ_KEY, path]);
         if (kept.includes(path)) toReadAhead.add(path);
       }
     }
@@ -87,15 +95,17 @@ export function pulser({ controller, account, queries, features }: SyncParts): (
 
   return async () => {
     const { settledCount } = outbox;
-    // At the very first pulse, what the screens hold was fetched moments ago.
+    // At the very first pulse, a screen holds what it fetched moments ago, or a copy that counts as stale.
     const mayHoldOldReads = pulses++ > 0;
     const reply = await client.get<Pulse>('/pulse');
-    if (reply.outcome !== 'ok' || controller.account !== account) return;
+    if (controller.account !== account) return;
+    if (reply.outcome !== 'ok') return tryOldReads();
     const { counts, serverTime, busy } = reply.body;
     controller.store.dispatch(syncChanged({ counts }));
     if (!seen || isOutdated(seen, reply.body)) {
+      const isFirstOfDay = !seen || seen.today !== todayFor(seen.config);
       if (!(await renewAll(reply.body, settledCount))) return;
-      if (mayHoldOldReads) markStale();
+      if (mayHoldOldReads) markStale([READ_KEY], busy && isFirstOfDay ? 'none' : 'active');
     } else if (!busy) followPunches(seen, reply.body);
     if (!busy && toReadAhead.size > 0) await readAhead();
     if (controller.account !== account) return;

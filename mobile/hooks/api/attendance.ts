@@ -49,7 +49,8 @@ export function useTimeline({ from, to }: DateRange, personId?: string): KnownTi
   const userId = personId ?? config.user.id;
   const months = monthsIn(widenRange({ from, to }, EDGE_DAYS));
   const otherUserId = userId === config.user.id ? undefined : userId;
-  const reads = useReads<Attendance>(months.map((month) => attendancePath(month, otherUserId)));
+  const paths = months.map((month) => attendancePath(month, otherUserId));
+  const reads = useReads<Attendance>(paths, { followsPulse: !otherUserId });
   const replies = useSameWhileEqual(reads.map(({ data }) => data));
   const unreflected = useUnreflected(combineReads(reads));
 

@@ -4,6 +4,7 @@ import type { Account } from '@/offline/account';
 import type { Snapshot } from '@/offline/stored-reads';
 
 export const READ_KEY = 'read';
+export const FRESH_MS = 5 * MINUTE_MS;
 
 export function createQueries(): QueryClient {
   // The pulse decides when to read again, and a query of the phone's own database needs no network.
@@ -15,7 +16,7 @@ export function createQueries(): QueryClient {
 }
 
 export function readQuery<Data>({ reads }: Account, path: string): FetchQueryOptions<Snapshot<Data>> {
-  return { queryKey: [READ_KEY, path], queryFn: () => reads.fetch<Data>(path), staleTime: 5 * MINUTE_MS };
+  return { queryKey: [READ_KEY, path], queryFn: () => reads.fetch<Data>(path), staleTime: FRESH_MS };
 }
 
 /** Brings the phone's copies into memory, as stale, so that a screen has its data at its first render. */

@@ -8,8 +8,6 @@ import { ReadError, type Snapshot } from '@/offline/stored-reads';
 import { usePhoneState } from '@/store';
 import { readQuery } from './read-cache';
 
-export { READ_KEY, readQuery } from './read-cache';
-
 export interface ReadStatus {
   /** `offline` and `failed` mean that there is nothing to show. With stored data it is always `ready`. */
   state: 'loading' | 'ready' | 'offline' | 'failed';
@@ -27,6 +25,8 @@ export interface Read<Data> extends ReadStatus {
 interface ReadOptions {
   /** Only for what other people change without touching this user's pulse, such as a crew's status. */
   pollMs?: number;
+  /** The pulse reports every change to it, so age alone is no reason to fetch it again. */
+  followsPulse?: boolean;
 }
 
 function toRead<Data>(
@@ -51,7 +51,10 @@ function toRead<Data>(
 }
 
 /** Shows the phone's copy of each GET at once, and the server's when it comes. A hidden screen fetches nothing. */
-export function useReads<Data>(paths: readonly string[], { pollMs }: ReadOptions = {}): Read<Data>[] {
+export function useReads<Data>(
+  paths: readonly string[],
+  { pollMs, followsPulse }: ReadOptions = {},
+): Read<Data>[] {
   const account = useAccount();
   const queries = useQueryClient();
   const { isVisible, subscribe } = useVisibility();
@@ -61,6 +64,7 @@ export function useReads<Data>(paths: readonly string[], { pollMs }: ReadOptions
   const wanted = paths.map((path) => ({
     ...readQuery<Data>(account, path),
     ...(pollMs && { staleTime: 0 }),
+    ...(followsPulse && { staleTime: Infinity }),
   }));
   const fresh = useQueries({
     queries: wanted.map((query) => ({ ...query, enabled: mayFetch, refetchInterval: mayPoll && pollMs })),
