@@ -88,7 +88,7 @@ const toCrewStay = ({ date, start, deadline }: Stay): CrewStay => ({
 });
 
 export interface RecentFacts {
-  /** None may lie in the future. */
+  /** All of them count, so none may lie further ahead than a phone's clock can run. */
   punches: readonly RecentPunch[];
   plans: readonly DayPlan[];
   ping?: Point & { at: Instant };

@@ -1,5 +1,6 @@
 import type { UnseenChanges } from '@workforce/core/audit';
 import type { SelectQueryBuilder } from 'kysely';
+import { compiledOnce } from '../database/compiled';
 import type { Db, Tables } from '../database/tables';
 import { touchUsers } from '../people/queries';
 import { loadHead } from './chain';
@@ -17,9 +18,13 @@ function unseenBy(db: Db, userId: string): SelectQueryBuilder<Tables, 'auditEntr
     .where((eb) => eb('seq', '>', eb.fn.coalesce(seen, eb.lit(0))));
 }
 
+const countedUnseen = compiledOnce((db, { userId }: { userId: string }) =>
+  unseenBy(db, userId).select((eb) => eb.fn.countAll<number>().as('count')),
+);
+
 export async function countUnseen(db: Db, userId: string): Promise<number> {
-  const counted = unseenBy(db, userId).select((eb) => eb.fn.countAll<number>().as('count'));
-  return (await counted.executeTakeFirstOrThrow()).count;
+  const [row] = await countedUnseen(db, { userId });
+  return row?.count ?? 0;
 }
 
 export async function loadUnseen(db: Db, userId: string): Promise<UnseenChanges> {

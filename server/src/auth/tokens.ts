@@ -1,6 +1,7 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import type { TokenPair } from '@workforce/core/api';
 import { DAY_MS, MINUTE_MS, toInstant } from '@workforce/core/dates';
+import { insertRows } from '../database/insert-rows';
 import type { Db } from '../database/tables';
 
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
@@ -18,16 +19,15 @@ interface Grant {
 
 async function issueTokens(db: Db, grant: Grant, now: number): Promise<TokenPair> {
   const pair = { accessToken: newToken(), refreshToken: newToken() };
-  await db
-    .insertInto('tokens')
-    .values({
+  await insertRows(db, 'tokens', [
+    {
       ...grant,
       accessHash: hashOf(pair.accessToken),
       refreshHash: hashOf(pair.refreshToken),
       accessExpiresAt: toInstant(now + ACCESS_LIFE_MS),
       refreshExpiresAt: toInstant(now + REFRESH_LIFE_MS),
-    })
-    .execute();
+    },
+  ]);
   return pair;
 }
 

@@ -1,4 +1,4 @@
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { HOUR_MS } from '@workforce/core/dates';
 import { InvalidArgumentError } from 'commander';
 import type { FastifyInstance } from 'fastify';
@@ -10,6 +10,10 @@ export const LOGGER = { level: 'warn' };
 
 const STOP_WITHIN_MS = 60_000;
 const STOP_CHECK_MS = 50;
+const CROWDED_CONNECTIONS = 200;
+const CROWDED_KEEP_ALIVE_MS = 2000;
+/** Node's 511 overflows when a shift starts, and each phone turned away waits a second or more to try again. */
+const WAITING_CONNECTIONS = 4096;
 
 export function parsePort(typed: string): number {
   if (!/^\d{1,5}$/.test(typed) || Number(typed) > 65_535)
@@ -46,6 +50,21 @@ function gracefulCloser(app: FastifyInstance): () => Promise<void> {
   };
 }
 
+/** An idle TLS connection holds over 100 kB, so ten thousand phones cannot each keep one between polls. */
+function shortenKeepAliveWhenCrowded({ server }: FastifyInstance): void {
+  const usualMs = server.keepAliveTimeout;
+  let open = 0;
+  function count(change: number): void {
+    open += change;
+    server.keepAliveTimeout = open > CROWDED_CONNECTIONS ? CROWDED_KEEP_ALIVE_MS : usualMs;
+  }
+  // A proxy's plain connections are not counted: it may not heed the time that each reply announces.
+  server.on('secureConnection', (socket: Socket) => {
+    count(1);
+    socket.once('close', () => count(-1));
+  });
+}
+
 /** Serves until a signal, then finishes the requests in flight. Resolves to the port, once it is open. */
 export async function listen(
   app: FastifyInstance,
@@ -53,7 +72,8 @@ export async function listen(
   address: { host: string; port: number },
 ): Promise<number> {
   const closeServer = gracefulCloser(app);
-  await app.listen(address).catch((error: NodeJS.ErrnoException) => {
+  shortenKeepAliveWhenCrowded(app);
+  await app.listen({ ...address, backlog: WAITING_CONNECTIONS }).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new Error(`Port ${address.port} is in use. Stop the other program, or choose another with --port.`);
   });

@@ -10,7 +10,6 @@ import { z } from 'zod';
 import { loadTimelines } from '../attendance/timelines';
 import { createAuditedPunches } from '../audit/audited-punches';
 import { insertRows } from '../database/insert-rows';
-import { ROWS_PER_INSERT } from '../database/tables';
 import type { Context } from '../http/api';
 import { capture, uuid } from '../http/fields';
 import { reportsOf } from '../people/access';

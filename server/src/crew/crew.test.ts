@@ -162,6 +162,13 @@ describe('the crew list', () => {
     });
   });
 
+  test('shows at once someone whose phone runs a minute fast', async () => {
+    const { server, worker, member } = await crewOnSite();
+    const at = new Date(Date.parse(server.instant()) + 60_000).toISOString();
+    await worker.punch('in', { at, sentAt: at });
+    expect(await member(worker)).toMatchObject({ status: 'in' });
+  });
+
   test('shows an off day, and a forgotten clock-out after a new stay has begun', async () => {
     const { server, supervisor, worker, member } = await crewOnSite();
     const off = {

@@ -1,4 +1,11 @@
-import type { ColumnDefinitionBuilder, Kysely, Migration } from 'kysely';
+import {
+  type ColumnDefinitionBuilder,
+  type Kysely,
+  type Migration,
+  type RawBuilder,
+  sql,
+  SqliteAdapter,
+} from 'kysely';
 
 /** Each feature adds its tables to this interface, beside the migration that makes them. */
 export interface Tables {
@@ -30,3 +37,7 @@ export function refersTo(table: string): ColumnRule {
 export function mayReferTo(table: string): ColumnRule {
   return (column) => column.references(`${table}.id`);
 }
+
+/** Ends a table's definition. SQLite then stores rows in the primary key's order, so one person's share a few pages. */
+export const clusteredByKey = (db: Db): RawBuilder<unknown> =>
+  sql.raw(db.getExecutor().adapter instanceof SqliteAdapter ? 'without rowid' : '');

@@ -4,7 +4,6 @@ import type { FormAssignment, FormTemplate } from '@workforce/core/forms';
 import { LIMITS } from '@workforce/core/limits';
 import { z } from 'zod';
 import { insertRows } from '../database/insert-rows';
-import { ROWS_PER_INSERT } from '../database/tables';
 import type { Api, Context } from '../http/api';
 import { idParams, uuid } from '../http/fields';
 import { againstRules, invalidField, notFound } from '../http/refusal';

@@ -1,7 +1,7 @@
 import type { User } from '@workforce/core/organisation';
 import type { Db } from '../database/tables';
 import { forbidden, notFound } from '../http/refusal';
-import { listUsers, toUser, USER_COLUMNS } from './queries';
+import { listUsers, toUser, touchUsers, USER_COLUMNS } from './queries';
 
 interface Asking {
   db: Db;
@@ -19,6 +19,15 @@ export async function lineUpFrom(db: Db, userId: string): Promise<User[]> {
     id = user.supervisorId;
   }
   return line;
+}
+
+/** Makes these people's phones read afresh, and those of everyone above them. */
+export async function touchLines(db: Db, userIds: readonly string[]): Promise<void> {
+  const touched = new Set<string>();
+  for (const userId of userIds) {
+    if (!touched.has(userId)) for (const { id } of await lineUpFrom(db, userId)) touched.add(id);
+  }
+  await touchUsers(db, [...touched]);
 }
 
 /** Whom the actor acts for: a supervisor's direct reports, or everyone below a manager. Disabled ones too. */

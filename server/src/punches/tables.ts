@@ -1,5 +1,12 @@
 import type { Punch } from '@workforce/core/punch';
-import { type Bit, mayReferTo, type Migrations, primaryKey, refersTo, required } from '../database/tables';
+import {
+  type Bit,
+  clusteredByKey,
+  mayReferTo,
+  type Migrations,
+  refersTo,
+  required,
+} from '../database/tables';
 
 export interface PunchRow extends Omit<Punch, 'flags' | 'voided'> {
   /** Comma-separated. */
@@ -18,7 +25,7 @@ export const migrations: Migrations = {
     async up(db) {
       await db.schema
         .createTable('punches')
-        .addColumn('id', 'text', primaryKey)
+        .addColumn('id', 'text', (column) => required(column).unique())
         .addColumn('userId', 'text', refersTo('users'))
         .addColumn('kind', 'text', required)
         .addColumn('at', 'text', required)
@@ -38,8 +45,9 @@ export const migrations: Migrations = {
         .addColumn('correctionId', 'text')
         .addColumn('supersededBy', 'text')
         .addColumn('receivedAt', 'text', required)
+        .addPrimaryKeyConstraint('punches_key', ['userId', 'at', 'id'])
+        .modifyEnd(clusteredByKey(db))
         .execute();
-      await db.schema.createIndex('punches_by_person').on('punches').columns(['userId', 'at']).execute();
     },
   },
 };

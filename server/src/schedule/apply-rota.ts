@@ -1,12 +1,12 @@
-import { groupInto, inChunks } from '@workforce/core/collections';
-import { datesIn, toInstant, weekdayOf } from '@workforce/core/dates';
+import { groupInto, inChunks, sumOf } from '@workforce/core/collections';
+import { datesIn, type IsoDate, toInstant, weekdayOf } from '@workforce/core/dates';
 import type { User } from '@workforce/core/organisation';
-import { firstOwnDate, hasDuty, type PersonDay, type Rota, shiftOfDuty } from '@workforce/core/rota';
+import { firstOwnDate, hasDuty, type Rota, shiftOfDuty } from '@workforce/core/rota';
 import { dateInZone } from '@workforce/core/zone';
 import type { Context } from '../http/api';
 import { checkedRange } from '../http/fields';
 import { forbidden, notFound } from '../http/refusal';
-import { lineUpFrom, reportsOf } from '../people/access';
+import { reportsOf, touchLines } from '../people/access';
 import { listUsers, touchUsers } from '../people/queries';
 import { insertEntries, loadEntries, type NewEntry } from './entries';
 import { retireEntries } from './history';
@@ -49,33 +49,26 @@ async function applyToBatch(context: Context, rota: Rota, userIds: string[]): Pr
   const days = datesIn(rota).map((date) => ({ date, weekday: weekdayOf(date) }));
   const standing = groupInto(await loadEntries(context, userIds, rota), ({ userId }) => userId);
   const added: NewEntry[] = [];
-  const leaving: PersonDay[] = [];
+  const leaving: { userId: string; dates: IsoDate[] }[] = [];
   for (const userId of userIds) {
     const entries = new Map(standing.get(userId)?.map((entry) => [entry.date, entry]));
+    const dates = [];
     for (const { date, weekday } of days) {
       const duty = rota.patterns.get(userId)?.[weekday];
       if (!duty || hasDuty(entries.get(date), duty)) continue;
-      if (entries.has(date)) leaving.push({ userId, date });
+      if (entries.has(date)) dates.push(date);
       if (duty === 'none') continue;
       added.push({ userId, date, shift: shiftOfDuty(duty), assignedBy: actor.id, assignedAt: at });
     }
+    if (dates.length > 0) leaving.push({ userId, dates });
   }
-  for (const [date, group] of groupInto(leaving, (day) => day.date)) {
+  // Most people lose the same dates, and so share one statement.
+  for (const [dates, group] of groupInto(leaving, (each) => each.dates.join())) {
     const owners = group.map(({ userId }) => userId);
-    await retireEntries(db, date, owners, { by: actor.id, at });
+    await retireEntries(db, dates.split(','), owners, { by: actor.id, at });
   }
   await insertEntries(db, added);
-  return { assigned: added.length, replaced: leaving.length };
-}
-
-/** The people themselves, and everyone whose team view holds one of them. */
-async function touchLines({ db }: Context, people: readonly User[]): Promise<void> {
-  const above = new Set<string>();
-  for (const { supervisorId } of people) {
-    if (!supervisorId || above.has(supervisorId)) continue;
-    for (const { id } of await lineUpFrom(db, supervisorId)) above.add(id);
-  }
-  await touchUsers(db, [...people.map(({ id }) => id), ...above]);
+  return { assigned: added.length, replaced: sumOf(leaving, ({ dates }) => dates.length) };
 }
 
 export async function applyRota(context: Context, rota: Rota): Promise<RotaOutcome> {
@@ -87,6 +80,8 @@ export async function applyRota(context: Context, rota: Rota): Promise<RotaOutco
     total.assigned += assigned;
     total.replaced += replaced;
   }
-  await touchLines(context, people);
+  await touchUsers(context.db, [...rota.patterns.keys()]);
+  const supervisorIds = people.flatMap(({ supervisorId }) => supervisorId ?? []);
+  await touchLines(context.db, supervisorIds);
   return total;
 }

@@ -19,10 +19,10 @@ const KEPT_COLUMNS = [
   'assignedAt',
 ] as const;
 
-/** Moves these people's entries for one date into the history. */
+/** Moves these people's entries on these dates into the history. */
 export async function retireEntries(
   db: Db,
-  date: IsoDate,
+  dates: readonly IsoDate[],
   userIds: readonly string[],
   { by, at }: { by: string; at: Instant },
 ): Promise<void> {
@@ -36,13 +36,13 @@ export async function retireEntries(
       sql<string>`cast(${at} as text)`.as('replacedAt'),
     ])
     .where('entry.userId', 'in', userIds)
-    .where('entry.date', '=', date);
+    .where('entry.date', 'in', dates);
   await db
     .insertInto('replacedEntries')
     .columns([...KEPT_COLUMNS, 'shiftName', 'replacedBy', 'replacedAt'])
     .expression(leaving)
     .execute();
-  await db.deleteFrom('scheduleEntries').where('userId', 'in', userIds).where('date', '=', date).execute();
+  await db.deleteFrom('scheduleEntries').where('userId', 'in', userIds).where('date', 'in', dates).execute();
 }
 
 async function currentVersions(context: Context, userId: string, date: IsoDate): Promise<EntryVersion[]> {

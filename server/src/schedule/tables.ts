@@ -1,6 +1,6 @@
 import type { ClockTime, Instant } from '@workforce/core/dates';
 import type { ScheduleEntry } from '@workforce/core/plan';
-import { mayReferTo, type Migrations, refersTo, required } from '../database/tables';
+import { clusteredByKey, mayReferTo, type Migrations, refersTo, required } from '../database/tables';
 
 /** With no shift it is an off day. The hours are a copy, so that editing the shift leaves past days alone. */
 export interface EntryRow extends Omit<ScheduleEntry, 'isOff' | 'shift'> {
@@ -38,6 +38,7 @@ export const migrations: Migrations = {
         .addColumn('assignedBy', 'text', refersTo('users'))
         .addColumn('assignedAt', 'text', required)
         .addPrimaryKeyConstraint('schedule_entries_key', ['userId', 'date'])
+        .modifyEnd(clusteredByKey(db))
         .execute();
     },
   },
@@ -58,6 +59,7 @@ export const migrations: Migrations = {
         .addColumn('replacedBy', 'text', refersTo('users'))
         .addColumn('replacedAt', 'text', required)
         .addPrimaryKeyConstraint('replaced_entries_key', ['userId', 'date', 'id'])
+        .modifyEnd(clusteredByKey(db))
         .execute();
     },
   },

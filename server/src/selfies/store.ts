@@ -3,15 +3,6 @@ import type { Db } from '../database/tables';
 import { lineUpFrom } from '../people/access';
 import { touchUsers } from '../people/queries';
 
-/** A selfie shows on its owner's day, and in the review list of those above them. */
-export async function touchLines(db: Db, userIds: readonly string[]): Promise<void> {
-  const touched = new Set<string>();
-  for (const userId of userIds) {
-    if (!touched.has(userId)) for (const { id } of await lineUpFrom(db, userId)) touched.add(id);
-  }
-  await touchUsers(db, [...touched]);
-}
-
 export async function addToReview(
   db: Db,
   { id, userId, at, selfieFileId }: Pick<Punch, 'id' | 'userId' | 'at' | 'selfieFileId'>,

@@ -10,8 +10,8 @@ import { z } from 'zod';
 import type { Context } from '../http/api';
 import { note, uuid } from '../http/fields';
 import { againstRules, forbidden } from '../http/refusal';
-import { reportsOf } from '../people/access';
-import { setPunchFlag, touchLines } from './store';
+import { reportsOf, touchLines } from '../people/access';
+import { setPunchFlag } from './store';
 
 export const verdictSchema = z
   .object({
