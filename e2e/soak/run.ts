@@ -10,6 +10,7 @@ import { HERE, serve, withOrganisation, ZONE } from '../../bench/support/organis
 import { fakeNetwork, FAULTS } from '../../mobile/testing/fake-network';
 import { simulatedPhone } from '../../mobile/testing/simulated-phone';
 import { openData } from '../../server/src/cli/data-folder';
+import { postgresPrograms } from '../../server/src/testing/postgres-programs';
 
 const [phoneCount = 200, punchesEach = 500] = process.argv.slice(2).map(Number);
 const TIME_LIMIT_MS = 30 * 60_000;
@@ -108,9 +109,8 @@ async function check({ person, days, ids }, { call }, admin) {
   );
 }
 
-globalThis.setTimeout(() => assert.fail('The soak did not end within its time limit'), TIME_LIMIT_MS).unref();
-
-await withOrganisation({ people: phoneCount }, async (served) => {
+async function soak(served, engine) {
+  const limit = globalThis.setTimeout(() => assert.fail('The soak outran its time limit'), TIME_LIMIT_MS);
   const started = Date.now();
   const selfie = (
     await sharp({ create: { width: 480, height: 640, channels: 3, background: 'teal' } })
@@ -136,9 +136,14 @@ await withOrganisation({ people: phoneCount }, async (served) => {
   );
   for (const outcome of await finished) await check(outcome, served, admin);
   console.log(
-    `${phoneCount * punchesEach} punches from ${phoneCount} phones in ${Math.round((Date.now() - started) / 1000)} s`,
+    `${engine}: ${phoneCount * punchesEach} punches from ${phoneCount} phones in ${Math.round((Date.now() - started) / 1000)} s`,
     tally,
   );
   console.log('None lost, none doubled, nobody signed out, and every day equals the independent count.');
-});
+  clearTimeout(limit);
+}
+
+if (!postgresPrograms()) console.log('PostgreSQL is not installed, so only SQLite is soaked.');
+for (const engine of postgresPrograms() ? ['sqlite', 'postgres'] : ['sqlite'])
+  await withOrganisation({ people: phoneCount, engine }, (served) => soak(served, engine));
 process.exit();
