@@ -10,7 +10,7 @@ export const LOGGER = { level: 'warn' };
 
 const STOP_WITHIN_MS = 60_000;
 const STOP_CHECK_MS = 50;
-const CROWDED_CONNECTIONS = 200;
+const CROWDED_CONNECTIONS = 100;
 const CROWDED_KEEP_ALIVE_MS = 2000;
 /** Node's 511 overflows when a shift starts, and each phone turned away waits a second or more to try again. */
 const WAITING_CONNECTIONS = 4096;

@@ -6,7 +6,7 @@ class Placeholder {
 }
 
 /**
- * For the few queries on every punch's path, where building the SQL costs more than running it. `build` runs once
+ * For the few queries on the path of every clock-in, where building the SQL costs more than running it. `build` runs once
  * for each engine, and must hand each of its values straight to the query, whose shape may not depend on them.
  */
 export function compiledOnce<Values extends object, Row>(

@@ -2,7 +2,8 @@ import { groupInto } from '@workforce/core/collections';
 import type { Instant } from '@workforce/core/dates';
 import { leadsPeople, type User } from '@workforce/core/organisation';
 import type { ProjectList, StaffedProject } from '@workforce/core/projects';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import type { Expression, ExpressionBuilder, SelectQueryBuilder, SqlBool } from 'kysely';
+import { compiledOnce } from '../database/compiled';
 import { insertRows } from '../database/insert-rows';
 import { type Db, type Tables, toBit } from '../database/tables';
 import { upsert } from '../database/upsert';
@@ -19,8 +20,10 @@ export function isOpenTo(eb: ExpressionBuilder<Tables, 'projects'>, userId: stri
   ]);
 }
 
+const allSiteLinks = compiledOnce((db) => db.selectFrom('projectSites').selectAll().orderBy('siteId'));
+
 async function loadSiteIds(db: Db): Promise<(projectId: string) => string[]> {
-  const links = await db.selectFrom('projectSites').selectAll().orderBy('siteId').execute();
+  const links = await allSiteLinks(db, {});
   const byProject = groupInto(links, ({ projectId }) => projectId);
   return (projectId) => (byProject.get(projectId) ?? []).map(({ siteId }) => siteId);
 }
@@ -40,16 +43,30 @@ export async function listProjects(db: Db, id?: string): Promise<StaffedProject[
   }));
 }
 
+type ForUser = Record<'userId', string>;
+type Names = SelectQueryBuilder<Tables, 'projects', Record<'id' | 'name', string>>;
+
+const names = (db: Db): Names => db.selectFrom('projects').select(['id', 'name']).orderBy('name');
+const closedTo = (db: Db, { userId }: ForUser): Names =>
+  names(db).where((eb) => eb.not(isOpenTo(eb, userId)));
+
+const allOpen = compiledOnce((db, { userId }: ForUser) => names(db).where((eb) => isOpenTo(eb, userId)));
+const allClosed = compiledOnce(closedTo);
+const closedButPunchedOn = compiledOnce((db, { userId }: ForUser) =>
+  closedTo(db, { userId }).where(
+    'id',
+    'in',
+    db.selectFrom('punches').select('projectId').where('userId', '=', userId),
+  ),
+);
+
 export async function projectsFor(db: Db, user: User): Promise<ProjectList> {
-  const all = db.selectFrom('projects').select(['id', 'name']).orderBy('name');
-  const open = await all.where((eb) => isOpenTo(eb, user.id)).execute();
-  const closed = all.where((eb) => eb.not(isOpenTo(eb, user.id)));
-  const punchedOn = db.selectFrom('punches').select('projectId').where('userId', '=', user.id);
   const seesOthersPunches = leadsPeople(user) || user.isAdmin;
+  const open = await allOpen(db, { userId: user.id });
   const siteIdsOf = await loadSiteIds(db);
   return {
     projects: open.map((project) => ({ ...project, active: true, siteIds: siteIdsOf(project.id) })),
-    others: await (seesOthersPunches ? closed : closed.where('id', 'in', punchedOn)).execute(),
+    others: await (seesOthersPunches ? allClosed : closedButPunchedOn)(db, { userId: user.id }),
   };
 }
 

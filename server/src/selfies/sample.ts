@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@workforce/core/dates';
-import sharp from 'sharp';
 import { PEOPLE, type SampleContext, type Worker } from '../demo/cast';
 import type { Pictures } from '../media/clean-image';
 import { digestOf, storePhoto } from '../media/store';
@@ -14,6 +13,7 @@ const REVIEWED_AFTER_MS = 40 * MINUTE_MS;
 const STAND_IN: Sitter = { serial: 8, hair: 'beard' };
 
 async function picturesOf(sitter: Sitter, pose: number): Promise<Pictures> {
+  const { default: sharp } = await import('sharp');
   const jpeg = await sharp(Buffer.from(drawPortrait(sitter, pose)))
     .jpeg()
     .toBuffer();
