@@ -2,20 +2,22 @@ import { SECOND_MS } from '@workforce/core/dates';
 
 /** Reading ahead costs twenty times what a punch does. */
 const READERS_A_SECOND = 20;
-/** More pulses than 10,000 idle phones make, so a large shift is clocking in. */
-const RUSH_PULSES_A_SECOND = 250;
+/** Past this share of its time, the server needs what is left for punches. */
+const STRAINED_UTILISATION = 0.6;
 
 /** Counts each pulse, and says whether its phone should leave reading ahead for later. */
 export function crowdWatch(): (userId: string, now: number) => boolean {
-  let lately = { second: 0, pulses: 0, readers: new Set<string>(), places: READERS_A_SECOND };
+  let lately = { second: 0, callers: new Map<string, boolean>(), since: performance.eventLoopUtilization() };
+  let isRush = false;
   return (userId, now) => {
     const second = Math.floor(now / SECOND_MS);
     if (second !== lately.second) {
-      const isRush = second === lately.second + 1 && lately.pulses > RUSH_PULSES_A_SECOND;
-      lately = { second, pulses: 0, readers: new Set(), places: isRush ? 0 : READERS_A_SECOND };
+      const { utilization } = performance.eventLoopUtilization(lately.since);
+      isRush = lately.callers.size > 2 * READERS_A_SECOND && utilization > STRAINED_UTILISATION;
+      lately = { second, callers: new Map(), since: performance.eventLoopUtilization() };
     }
-    lately.pulses++;
-    if (lately.readers.size < lately.places) lately.readers.add(userId);
-    return !lately.readers.has(userId);
+    const isBusy = lately.callers.get(userId) ?? (isRush || lately.callers.size >= READERS_A_SECOND);
+    lately.callers.set(userId, isBusy);
+    return isBusy;
   };
 }
