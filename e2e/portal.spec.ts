@@ -250,7 +250,7 @@ test('an admin settles an Open day of someone with no supervisor, and voids the 
   await clockIn(adel, new Date(`${date}T08:00+03:00`).toISOString());
   const portal = await openPortal(page, demo.origin);
   await portal.go('Timesheets');
-  await portal.fill({ From: date });
+  await portal.fill({ 'First day': date });
   await expect(portal.row('Adel Zaki')).toContainText('No clock-out');
   await portal.press('Adel Zaki');
   await portal.panel.getByRole('row').getByRole('button').first().click();
