@@ -119,7 +119,9 @@ test.describe('by touch', () => {
     demo,
     context,
   }) => {
+    const readAhead = page.waitForResponse('**/forms');
     await phone.signIn('employee');
+    await readAhead;
     await phone.tab('Schedule');
     await goTo(phone, dayOf(1));
     await expect(phone.text('0 shifts · 0 off days')).toBeVisible();

@@ -79,7 +79,8 @@ const RAW_CODE =
   /\b[a-z]+_[a-z_]+\b|\b(undefined|null|NaN|Invalid Date)\b|\[object|\{\w+[,}]|\d{4}-\d\d-\d\d|[\da-f]{8}-[\da-f]{4}/;
 
 /** English from the catalog, or Western digits in a text that holds no name, address or version. */
-const isUntranslated = (text) => text in catalog('en') || (/\d/.test(text) && !/[a-z]|\d+\.\d+\.\d/i.test(text));
+const isUntranslated = (text) =>
+  text in catalog('en') || (/\d/.test(text) && !/[a-z]|\d+\.\d+\.\d/i.test(text));
 
 /** What a user would see to be wrong with the app's screen or sheet in front, and how much of it is out of view. */
 export async function examine(page, locale) {

@@ -56,10 +56,9 @@ export function useForms(): Forms {
   const { data } = read;
   const forms = useMemo(
     () =>
-      (data && draftIds
-        ? withTemplates(data).map((form) => asOnPhone(form, unreflected, draftIds))
-        : []
-      ).sort((a, b) => compareText(b.updatedAt, a.updatedAt)),
+      (data ? withTemplates(data).map((form) => asOnPhone(form, unreflected, draftIds)) : []).sort((a, b) =>
+        compareText(b.updatedAt, a.updatedAt),
+      ),
     [data, unreflected, draftIds],
   );
 
@@ -67,7 +66,7 @@ export function useForms(): Forms {
     await drafts.save(draftKeyOf(formId), draft);
     const live = new Set([formId, ...forms.filter(({ status }) => status === 'draft').map(({ id }) => id)]);
     // The rest belong to forms that were submitted or withdrawn since.
-    for (const id of draftIds ?? []) if (!live.has(id)) await drafts.remove(draftKeyOf(id));
+    for (const id of draftIds) if (!live.has(id)) await drafts.remove(draftKeyOf(id));
     await setDraftIds([...live]);
   }
   return { forms, read, saveDraft };

@@ -24,7 +24,7 @@ type Scope = 'own' | 'team';
 /** The pickers can be typed into, and pass through years such as 0002 on the way. */
 const isUsableDate = (date: IsoDate): boolean => /^(19[7-9]|2[0-8]\d)\d-/.test(date);
 
-export function ScheduleScreen(): ReactElement | null {
+export function ScheduleScreen(): ReactElement {
   const { user, org } = useConfig();
   const today = useToday();
   const link = useParams<'schedule'>();
@@ -41,7 +41,6 @@ export function ScheduleScreen(): ReactElement | null {
       setScope('own');
     }
   }
-  if (!period) return null;
 
   const date = chosen ?? today;
   const range = periodRange(period, date, org.weekStart);

@@ -7,7 +7,6 @@ import { useToday } from '@/hooks/auth/use-account';
 import { useSetting } from '@/hooks/use-setting';
 import { useVisible } from '@/hooks/use-visible';
 
-const NOTHING_SEEN: SeenPlans = {};
 const NO_DATES: ReadonlySet<IsoDate> = new Set();
 /** A timeline reads a little past its range, which must not reach a month that is not kept offline. */
 const MARGIN_DAYS = 2;
@@ -27,19 +26,19 @@ export function useKeptPlans(): KeptPlans {
     from: addDays(keepFrom, MARGIN_DAYS),
     to: addDays(monthOf(today, 2).to, -MARGIN_DAYS),
   });
-  const [seen, saveSeen] = useSetting('seenSchedule', NOTHING_SEEN);
+  const [seen, saveSeen] = useSetting<SeenPlans>('seenSchedule', {});
   const plans = useMemo(() => timeline.plans.filter(({ date }) => isKnown(date)), [timeline, isKnown]);
 
   function noteSeen(dates: ReadonlySet<IsoDate>): void {
-    const next = seen && rememberPlans(seen, plans, dates, keepFrom);
+    const next = rememberPlans(seen, plans, dates, keepFrom);
     // On a full phone the marks only stay longer.
-    if (next && next !== seen) saveSeen(next).catch(() => undefined);
+    if (next !== seen) saveSeen(next).catch(() => undefined);
   }
   const noteNewDates = useEffectEvent(() => noteSeen(NO_DATES));
   useEffect(() => noteNewDates(), [plans, seen]);
 
   const changed = useMemo(
-    () => changedDates(seen ?? NOTHING_SEEN, plans).filter((date) => !queued.has(date)),
+    () => changedDates(seen, plans).filter((date) => !queued.has(date)),
     [seen, plans, queued],
   );
   return { plans, changed, noteSeen };

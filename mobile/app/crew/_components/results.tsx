@@ -24,7 +24,6 @@ import { SKIP_TEXTS } from '../looks';
 
 const PAGE_SIZE = 25;
 const NAMED_SURPRISES = 5;
-const NONE: string[] = [];
 
 const outcomeText = ({ skip }: Outcome): string =>
   skip ? i18n._('Skipped: {reason}', { reason: SKIP_TEXTS[skip]() }) : i18n._('Punched');
@@ -33,9 +32,9 @@ const useCrewItems = (): CrewItem[] => useOutboxItems().filter((item) => isItemO
 
 /** The crew punches whose result differed from the phone's, until the supervisor has seen that. */
 function useSurprises(): { unseen: CrewItem[]; markSeen: (item: CrewItem) => void } {
-  const [seenIds, saveSeenIds] = useSetting('seenCrewResults', NONE);
+  const [seenIds, saveSeenIds] = useSetting<string[]>('seenCrewResults', []);
   const surprising = useCrewItems().filter((item) => surprisesIn(item).length > 0);
-  const isSeen = ({ id }: CrewItem): boolean => seenIds?.includes(id) ?? true;
+  const isSeen = ({ id }: CrewItem): boolean => seenIds.includes(id);
   return {
     unseen: surprising.filter((item) => !isSeen(item)),
     markSeen(item) {

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Card, Inline } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { variants } from '@/components/ui/variants';
 import { colours, radii, space } from '@/constants/theme';
 import { useConfig } from '@/hooks/auth/use-account';
 import { formatDate, formatDayOfMonth, formatWeekday, joinFacts } from '@/utils/format';
@@ -21,12 +22,14 @@ export type DayMark = 'queued' | 'changed';
 export const markLabel = (mark: DayMark): string =>
   mark === 'queued' ? i18n._('Queued') : i18n._('Changed');
 
-export const surfaceOf = ({ fill, border, isHollow }: PlanLook): ViewStyle => ({
-  backgroundColor: fill,
-  borderColor: border,
+const surface = variants((backgroundColor: string, borderColor: string, isHollow?: boolean) => ({
+  backgroundColor,
+  borderColor,
   borderWidth: 1,
   borderStyle: isHollow ? 'dashed' : 'solid',
-});
+}));
+
+export const surfaceOf = ({ fill, border, isHollow }: PlanLook): ViewStyle => surface(fill, border, isHollow);
 
 export function Chip({ look }: { look: PlanLook }): ReactElement {
   return (

@@ -44,11 +44,12 @@ function PersonWeek({
 }): ReactElement {
   const lookOf = usePlanLook();
   const today = useToday();
-  const cells = dates.map((date) => {
+  // Keyed by column, so that another week reuses the cells.
+  const cells = dates.map((date, column) => {
     const look = lookOf(team.planOf(person.id, date));
     return (
       <DayCell
-        key={date}
+        key={column}
         date={date}
         look={look}
         spoken={joinFacts(person.name, spokenLook(look))}
