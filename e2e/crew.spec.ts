@@ -154,6 +154,21 @@ test('offline, a missing out is added and edited, and a crew punch that ends dif
   await expect(phone.button('See the result')).toBeHidden();
 });
 
+test('someone who has just been disabled can still be given their last day', async ({
+  phone,
+  page,
+  demo,
+}) => {
+  const adel = await hire(demo, 'Adel Zaki');
+  const admin = await demo.as('admin');
+  await admin.put(`/admin/users/${adel.user.id}`, { active: false });
+  await phone.signIn('supervisor');
+  await phone.tile('Crew');
+  await phone.tap('Manual punch');
+  await page.getByLabel('Person', { exact: true }).click();
+  await expect(phone.text('Adel Zaki')).toBeVisible();
+});
+
 test('a void that loses to another edit overwrites nothing, and the employee is told of each change', async ({
   phone,
   demo,

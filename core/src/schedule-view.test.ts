@@ -176,7 +176,7 @@ test('a date is changed from when it differs until it is looked at', () => {
 });
 
 test('short names fit a cell and tell shifts apart', () => {
-  const names = ['Morning', 'Night', 'Gate A', 'Gate B', 'Weekday', 'Weekend', 'الصباحية'];
+  const names = ['Morning', 'Night shift', 'Gate A', 'Gate B', 'Weekday', 'Weekend', 'الصباحية'];
   const shifts = names.map((name, colourIndex) => ({ id: name, name, colourIndex }));
   expect([...shortShiftNames(shifts).values()]).toEqual([
     'Morn',

@@ -115,10 +115,13 @@ export function rememberPlans(
 
 const ARABIC_ARTICLE = /^ال(?=..)/;
 
-function abbreviate(name: string): string {
-  const words = name.split(/\s+/).map((word) => Array.from(word.replace(ARABIC_ARTICLE, '')));
-  const [first = [], last] = words.length > 1 ? [words[0], words[words.length - 1]] : words;
-  if (last) return `${first.slice(0, 3).join('')} ${last[0] ?? ''}`;
+const wordsOf = (name: string): string[][] =>
+  name.split(/\s+/).map((word) => Array.from(word.replace(ARABIC_ARTICLE, '')));
+
+function abbreviate(name: string, sharesFirstWord: boolean): string {
+  const [first = [], ...rest] = wordsOf(name);
+  const lastInitial = rest[rest.length - 1]?.[0];
+  if (sharesFirstWord && lastInitial) return `${first.slice(0, 3).join('')} ${lastInitial}`;
   // Arabic letters are narrower, and an Arabic word cut short reads badly.
   const fits = /[\u0600-\u06ff]/.test(name) ? 6 : 5;
   return first.slice(0, first.length <= fits ? fits : 4).join('');
@@ -126,12 +129,17 @@ function abbreviate(name: string): string {
 
 /** By shift id: names short enough for a calendar's cell. Those that would read alike get a number. */
 export function shortShiftNames(shifts: readonly Shift[]): Map<string, string> {
-  const shorts = shifts.map(({ name }) => abbreviate(name));
+  const isRepeated = (texts: string[], index: number): boolean =>
+    texts.some((text, other) => other !== index && text === texts[index]);
+  const firstWords = shifts.map(({ name }) => String(wordsOf(name)[0]));
+  const shorts = shifts.map(({ name }, index) => abbreviate(name, isRepeated(firstWords, index)));
   return new Map(
     shifts.map(({ id, colourIndex }, index) => {
       const short = shorts[index] ?? '';
-      const isShared = shorts.indexOf(short) !== shorts.lastIndexOf(short);
-      return [id, isShared ? `${Array.from(short).slice(0, 2).join('')}${colourIndex + 1}` : short];
+      return [
+        id,
+        isRepeated(shorts, index) ? `${Array.from(short).slice(0, 2).join('')}${colourIndex + 1}` : short,
+      ];
     }),
   );
 }

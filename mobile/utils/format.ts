@@ -82,8 +82,12 @@ export function formatDuration(totalMinutes: number): string {
 }
 
 export function formatDistance(metres: number): string {
-  if (metres < 1000) return i18n._('{metres} m', { metres: formatNumber(Math.round(metres)) });
-  return i18n._('{kilometres} km', { kilometres: formatNumber(Math.round(metres / 100) / 10) });
+  const text =
+    metres < 1000
+      ? i18n._('{metres} m', { metres: formatNumber(Math.round(metres)) })
+      : i18n._('{kilometres} km', { kilometres: formatNumber(Math.round(metres / 100) / 10) });
+  // A line must not break before the unit.
+  return text.replace(' ', '\u00a0');
 }
 
 export function formatShiftHours(shift: Pick<Shift, 'start' | 'end'>): string {

@@ -1,12 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { AuditFilter } from '@workforce/core/audit';
-import { leadsPeople, type Person } from '@workforce/core/organisation';
-import type { Reports } from '@workforce/core/reports';
+import type { Person } from '@workforce/core/organisation';
 import { useEffect } from 'react';
 import { READ_KEY } from '@/hooks/api/read-cache';
-import { useRead } from '@/hooks/api/reads';
-import { REPORTS_PATH } from '@/hooks/api/reports';
-import { useConfig } from '@/hooks/auth/use-account';
+import { useReports } from '@/hooks/api/reports';
 import { useVisible } from '@/hooks/use-visible';
 
 export function auditPath(filter: AuditFilter & { before?: number; limit?: number }): string {
@@ -14,14 +11,8 @@ export function auditPath(filter: AuditFilter & { before?: number; limit?: numbe
   return `/audit?${given.map(([name, value]) => `${name}=${value}`).join('&')}`;
 }
 
-/** Whom the user may enter a manual punch for: their reports, with those who have just left, and never themselves. */
-export function usePunchable(): Person[] {
-  const { data } = useRead<Reports>(leadsPeople(useConfig().user) ? REPORTS_PATH : null);
-  return data ? [...data.people, ...data.leavers] : [];
-}
-
 export function useReport(userId: string): Person | undefined {
-  return usePunchable().find(({ id }) => id === userId);
+  return useReports({ withLeavers: true }).data?.find(({ id }) => id === userId);
 }
 
 /** Other people's records change without touching this user's pulse, so they are read again on coming into view. */

@@ -13,9 +13,9 @@ import { Screen } from '@/components/ui/screen';
 import { ConfirmSheet } from '@/components/ui/sheet';
 import { Caption, Heading, Text } from '@/components/ui/text';
 import { colours, radii } from '@/constants/theme';
-import { useOutboxItems } from '@/hooks/api/writes';
 import { unlockProblem } from '@/hooks/auth/unlock-gate';
 import { useConfig, useController } from '@/hooks/auth/use-account';
+import { useLeavingWarning } from '@/hooks/use-leaving-warning';
 import { LANGUAGE_NAMES } from '@/locales/language';
 import { usePhoneState } from '@/store';
 import { isolate, joinFacts } from '@/utils/format';
@@ -49,15 +49,6 @@ function Identity(): ReactElement {
         )}
       </Text>
     </Stack>
-  );
-}
-
-function useLeavingWarning(): string {
-  const count = useOutboxItems().filter(({ state }) => state === 'queued').length;
-  if (count === 0) return i18n._('You will need a connection to sign in again.');
-  return i18n._(
-    '{count, plural, one {# record has} other {# records have}} not been sent. Nothing is deleted, but nothing is sent until you sign in again on this phone.',
-    { count },
   );
 }
 

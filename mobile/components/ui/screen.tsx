@@ -1,6 +1,13 @@
 import { i18n } from '@lingui/core';
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, type RefreshControlProps, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Platform,
+  RefreshControl,
+  type RefreshControlProps,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radii, space, TOUCH_SIZE } from '@/constants/theme';
 import type { ReadStatus } from '@/hooks/api/reads';
@@ -9,6 +16,9 @@ import { IconButton } from './button';
 import { Inline, Stack } from './layout';
 import { Freshness, ReadPlaceholder } from './states';
 import { Text } from './text';
+
+/** A browser's keyboard can scroll a page that holds no control only if the page takes the focus. */
+const KEYBOARD_STOP = Platform.select<0>({ web: 0 });
 
 export interface ScreenProps {
   title: string;
@@ -80,7 +90,11 @@ export function Screen(props: ScreenProps): ReactElement {
   const { read, footer, children } = props;
   return (
     <ScreenFrame footer={footer}>
-      <ScrollView keyboardShouldPersistTaps="handled" refreshControl={pullToRefresh(read)}>
+      <ScrollView
+        tabIndex={KEYBOARD_STOP}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={pullToRefresh(read)}
+      >
         <ScreenTop {...props} />
         <Stack style={sheetStyles.content}>
           {children}

@@ -1,7 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { i18n } from '@lingui/core';
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radii, space } from '@/constants/theme';
@@ -16,6 +16,12 @@ export interface SheetProps {
   onClose: () => void;
   children: ReactNode;
 }
+
+/**
+ * The library's sheet is clear and fills the window, and ours lies at its foot. Sized by the library, a tall sheet
+ * ends up off the screen when the keyboard opens.
+ */
+const WHOLE_HEIGHT = ['100%'];
 
 const CoverContext = createContext<((covered: boolean) => void) | null>(null);
 
@@ -34,28 +40,24 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const locked = usePhoneState(({ signIn }) => signIn.locked);
   const [covered, setCovered] = useState(false);
-  const [room, setRoom] = useState<number>();
   useCoverSheet(true);
   return (
     <Overlay label={title} visible={!locked} covered={covered} onClose={onClose}>
-      <GestureHandlerRootView
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
-        style={styles.backdrop}
-      >
-        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      <GestureHandlerRootView style={styles.backdrop}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
           topInset={insets.top}
-          // The library ignores a move to the very top, which would leave a sheet under the keyboard.
-          maxDynamicContentSize={room && room - insets.top - space.lg}
+          snapPoints={WHOLE_HEIGHT}
+          enableDynamicSizing={false}
           handleComponent={null}
           backgroundComponent={null}
           enableOverDrag={false}
           enableContentPanningGesture={false}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.surface}>
+          <Pressable accessible={false} tabIndex={-1} style={styles.above} onPress={onClose} />
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.surface}>
             <Stack style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
               <Inline>
                 <Text role="heading" size="title" weight="bold" style={styles.fill}>
@@ -65,7 +67,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
               </Inline>
               <CoverContext value={setCovered}>{children}</CoverContext>
             </Stack>
-          </BottomSheetScrollView>
+          </ScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
     </Overlay>
@@ -92,7 +94,9 @@ export function ConfirmSheet({ detail, confirmLabel, onConfirm, ...sheet }: Conf
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   backdrop: { flex: 1, backgroundColor: colours.scrim },
+  above: { flexGrow: 1, minHeight: space.lg },
   surface: {
+    flexGrow: 0,
     backgroundColor: colours.card,
     borderTopStartRadius: radii.sheet,
     borderTopEndRadius: radii.sheet,

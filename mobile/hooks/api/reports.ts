@@ -1,4 +1,5 @@
 import { leadsPeople, type Person } from '@workforce/core/organisation';
+import type { Reports } from '@workforce/core/reports';
 import { useConfig } from '@/hooks/auth/use-account';
 import { type Read, useRead } from './reads';
 
@@ -6,9 +7,10 @@ export const REPORTS_PATH = '/reports';
 
 const NOBODY: Person[] = [];
 
-/** The people that the user acts for, by name. */
-export function useReports(): Read<Person[]> {
+/** The people that the user acts for, by name. Those who have just left can still be given a manual punch. */
+export function useReports({ withLeavers = false } = {}): Read<Person[]> {
   const leads = leadsPeople(useConfig().user);
-  const read = useRead<{ people: Person[] }>(leads ? REPORTS_PATH : null);
-  return leads ? { ...read, data: read.data?.people } : { ...read, state: 'ready', data: NOBODY };
+  const { data, ...read } = useRead<Reports>(leads ? REPORTS_PATH : null);
+  if (!leads) return { ...read, state: 'ready', data: NOBODY };
+  return { ...read, data: data && withLeavers ? [...data.people, ...data.leavers] : data?.people };
 }

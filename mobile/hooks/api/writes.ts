@@ -34,7 +34,7 @@ export interface Write<Payload extends WriteBody, Local = null, Result = unknown
 export type AnyWrite = Write<WriteBody, unknown>;
 
 /** Queued items, and sent ones that data read at `settledBefore` may not hold yet. */
-export function isUnreflected(item: OutboxItem, settledBefore: number): boolean {
+function isUnreflected(item: OutboxItem, settledBefore: number): boolean {
   return item.state === 'queued' || (item.state === 'sent' && (item.settledOrder ?? 0) > settledBefore);
 }
 

@@ -21,6 +21,7 @@ import { ReasonField } from '@/components/form/reason-field';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { SideBySide } from '@/components/ui/side-by-side';
+import { ReadPlaceholder } from '@/components/ui/states';
 import { newId } from '@/device/ids';
 import { useDays } from '@/hooks/api/attendance';
 import { useReports } from '@/hooks/api/reports';
@@ -75,7 +76,7 @@ export function ManualPunchSheet({
   const zone = org.timezone;
   const today = useToday();
   const enqueue = useEnqueue();
-  const reports = useReports().data ?? [];
+  const { data: reports = [], ...reportsRead } = useReports({ withLeavers: true });
   const [id] = useState(newId);
   const givenAt = editing?.at ?? start.at;
   const given = {
@@ -168,6 +169,7 @@ export function ManualPunchSheet({
           options={reports.map((report) => ({ value: report.id, label: report.name }))}
         />
       )}
+      {!fixedPerson && <ReadPlaceholder read={reportsRead} />}
       <SegmentField
         control={control}
         name="kind"

@@ -16,7 +16,7 @@ export function ForgottenNotice({ clock: { status, stay } }: { clock: ClockState
       ? {
           title: i18n._('You did not clock out on {date}', { date }),
           detail: i18n._(
-            'You clocked in at {when}. First clock out to close that day, then clock in for today.',
+            'You clocked in on {when}. First clock out to close that day, then clock in for today.',
             {
               when: formatDateTime(stay.start, org.timezone),
             },

@@ -11,7 +11,7 @@ import { useFeatures, useProblemText } from '@/hooks/use-features';
 import type { OutboxItem } from '@/offline/outbox';
 import { joinFacts } from '@/utils/format';
 
-export function useDescribeItem(): (item: OutboxItem) => { icon: IconName; title: string; detail?: string } {
+function useDescribeItem(): (item: OutboxItem) => { icon: IconName; title: string; detail?: string } {
   const config = useConfig();
   const writes = useFeatures().flatMap((feature) => feature.writes ?? []);
   return (item) => {

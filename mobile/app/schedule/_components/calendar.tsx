@@ -31,7 +31,7 @@ const surface = variants((backgroundColor: string, borderColor: string, isHollow
 
 export const surfaceOf = ({ fill, border, isHollow }: PlanLook): ViewStyle => surface(fill, border, isHollow);
 
-export function Chip({ look }: { look: PlanLook }): ReactElement {
+function Chip({ look }: { look: PlanLook }): ReactElement {
   return (
     <View style={[styles.chip, surfaceOf(look)]}>
       {look.icon && <Icon name={look.icon} size={10} colour={look.text} />}

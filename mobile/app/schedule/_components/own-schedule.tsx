@@ -65,7 +65,7 @@ function DayRow({
             centred
             weight={isToday ? 'bold' : 'regular'}
             colour={isToday ? colours.hero : colours.muted}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.15}
           >
             {formatWeekday(weekdayOf(day.date))}
           </Caption>

@@ -5,8 +5,10 @@ import { AppState, StyleSheet, View } from 'react-native';
 import { EntryCard } from '@/app/entry/_components/entry-card';
 import { ActionButton, useAction } from '@/components/form/submit';
 import { Button } from '@/components/ui/button';
+import { Caption } from '@/components/ui/text';
 import { unlockProblem } from '@/hooks/auth/unlock-gate';
 import { useController } from '@/hooks/auth/use-account';
+import { useLeavingWarning } from '@/hooks/use-leaving-warning';
 import { usePhoneState, usePhoneStore } from '@/store';
 import { signInChanged } from '@/store/slices/sign-in';
 
@@ -15,6 +17,7 @@ const RELOCK_AFTER_MS = 2 * MINUTE_MS;
 
 function LockScreen(): ReactElement {
   const controller = useController();
+  const warning = useLeavingWarning();
   const unlock = useAction(async () => {
     const problem = await unlockProblem(i18n._('Unlock Workforce Attendance'));
     if (!problem) controller.store.dispatch(signInChanged({ locked: false }));
@@ -33,6 +36,7 @@ function LockScreen(): ReactElement {
         label={i18n._('Sign in with a password')}
         onPress={() => void controller.signOut()}
       />
+      <Caption centred>{warning}</Caption>
     </EntryCard>
   );
 }
