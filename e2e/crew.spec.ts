@@ -165,7 +165,7 @@ test('someone who has just been disabled can still be given their last day', asy
   await phone.signIn('supervisor');
   await phone.tile('Crew');
   await phone.tap('Manual punch');
-  await page.getByLabel('Person', { exact: true }).click();
+  await phone.field('Person').click();
   await expect(phone.text('Adel Zaki')).toBeVisible();
 });
 

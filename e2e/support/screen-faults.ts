@@ -64,6 +64,9 @@ function measure() {
   }
   const scrollers = [...new Set(texts.flatMap(({ scroller }) => scroller ?? []))];
   const hidden = scrollers.map(({ scrollHeight, clientHeight }) => scrollHeight - clientHeight);
+  const feet = scrollers.map((scroller) => scroller.getBoundingClientRect().bottom);
+  if (front !== document.body && Math.abs(Math.max(...feet) - innerHeight) > SLACK)
+    faults.push('the sheet does not stand on the window’s foot');
   if (scrollers.some(({ clientHeight }, index) => hidden[index] > 0 && clientHeight < innerHeight / 2))
     faults.push('pinned parts leave less than half of the screen');
 

@@ -94,6 +94,7 @@ test('someone signed out by force can show their waiting punches after the unloc
 
 test('with the lock on, the app opens only after the unlock', async () => {
   await signedIn();
+  await queuePunch();
   await openTab('Profile');
   fireEvent(await screen.findByLabelText('Lock the app'), 'valueChange', true);
   await waitFor(() =>
@@ -104,10 +105,11 @@ test('with the lock on, the app opens only after the unlock', async () => {
   device.unlocks = false;
   restartApp();
   await screen.findByText('The phone was not unlocked. Try again.');
-  expect(screen.queryByRole('button', { name: 'Clock in' })).toBeNull();
+  await screen.findByText(/1 record has not been sent/);
+  expect(screen.queryByRole('button', { name: 'Clock out' })).toBeNull();
   device.unlocks = true;
   await tap('Unlock');
-  expect(await screen.findByRole('button', { name: 'Clock in' })).toBeTruthy();
+  expect(await screen.findByRole('button', { name: 'Clock out' })).toBeTruthy();
 });
 
 test('switching to Arabic reloads once, and loses nothing', async () => {

@@ -12,12 +12,13 @@ import { Notice } from '@/components/ui/notice';
 import { SideBySide } from '@/components/ui/side-by-side';
 import { Caption, Heading } from '@/components/ui/text';
 import { useConfig } from '@/hooks/auth/use-account';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useNavigator } from '@/hooks/use-routes';
 import { formatNumber, joinFacts } from '@/utils/format';
 import { CloserLook } from './_components/closer-look';
 import { DisputeSheet } from './_components/dispute-sheet';
 import { ReviewCard } from './_components/review-card';
-import { GRID_COLUMNS, GridRow } from './_components/review-grid';
+import { GridRow } from './_components/review-grid';
 import { useAccepting } from './use-accepting';
 import { PENDING_PATH, useSelfies } from './use-selfies';
 
@@ -26,6 +27,7 @@ const idOf = ({ punchId }: Selfie): string => punchId;
 export function SelfiesScreen(): ReactElement {
   const { org } = useConfig();
   const navigator = useNavigator();
+  const columns = useLargeText() ? 1 : 2;
   const { selfies, read } = useSelfies(PENDING_PATH);
   const { accept, problem } = useAccepting();
   const [view, setView] = useState<'cards' | 'grid'>('cards');
@@ -54,7 +56,8 @@ export function SelfiesScreen(): ReactElement {
 
   function renderRow(row: readonly Selfie[]): ReactElement {
     const [selfie] = row;
-    if (inGrid || !selfie) return <GridRow selfies={row} picked={picked} onToggle={toggle} />;
+    if (inGrid || !selfie)
+      return <GridRow selfies={row} columns={columns} picked={picked} onToggle={toggle} />;
     return (
       <ReviewCard
         selfie={selfie}
@@ -99,7 +102,7 @@ export function SelfiesScreen(): ReactElement {
             ]}
           />
         }
-        items={inChunks(waiting, inGrid ? GRID_COLUMNS : 1)}
+        items={inChunks(waiting, inGrid ? columns : 1)}
         keyOf={(row) => row.map(idOf).join()}
         renderItem={renderRow}
         empty={

@@ -53,7 +53,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           enableDynamicSizing={false}
           handleComponent={null}
           backgroundComponent={null}
-          enableOverDrag={false}
+          // Its spare height would let a browser scroll the sheet off the window's foot.
+          overDragResistanceFactor={0}
           enableContentPanningGesture={false}
         >
           <Pressable accessible={false} tabIndex={-1} style={styles.above} onPress={onClose} />

@@ -10,15 +10,14 @@ import { isolate } from '@/utils/format';
 import { PhotoPair } from './photo-pair';
 import { SelfieFacts } from './selfie-facts';
 
-export const GRID_COLUMNS = 2;
-
 interface Props {
   selfies: readonly Selfie[];
+  columns: number;
   picked: ReadonlySet<string>;
   onToggle: (punchId: string) => void;
 }
 
-export function GridRow({ selfies, picked, onToggle }: Props): ReactElement {
+export function GridRow({ selfies, columns, picked, onToggle }: Props): ReactElement {
   return (
     <Inline style={styles.row}>
       {selfies.map((selfie) => {
@@ -47,7 +46,7 @@ export function GridRow({ selfies, picked, onToggle }: Props): ReactElement {
           </View>
         );
       })}
-      {selfies.length < GRID_COLUMNS && <View style={styles.grow} />}
+      {selfies.length < columns && <View style={styles.grow} />}
     </Inline>
   );
 }
