@@ -1,13 +1,14 @@
 import type { Receipted } from '@workforce/core/api';
 import { MINUTE_MS, SECOND_MS, toInstant } from '@workforce/core/dates';
 import { failed, type Reply } from './http';
-import type { Outbox, OutboxItem } from './outbox';
+import type { AnsweredItem, Outbox, OutboxItem } from './outbox';
 import type { PhotoStore } from './photos';
 import type { ServerClient } from './server-client';
 
 const FIRST_RETRIES_MS = [5 * SECOND_MS, 30 * SECOND_MS, 2 * MINUTE_MS];
 const LATER_RETRIES_MS = 10 * MINUTE_MS;
 const TOO_MANY_REQUESTS = 429;
+const LONG_QUEUE = 20;
 
 export interface DrainStatus {
   sending: boolean;
@@ -23,6 +24,15 @@ interface DrainerOptions {
 
 const slowDownIsRetry = <Body>(reply: Reply<Body>): Reply<Body> =>
   reply.outcome === 'refused' && reply.status === TOO_MANY_REQUESTS ? failed('server_busy') : reply;
+
+/**
+ * The items whose answers are stored together. A commit costs more than a request, so a long queue shares them.
+ * If the app is killed first, those items are sent again, which is harmless.
+ */
+function nextBatch({ items }: Outbox): OutboxItem[] {
+  const queued = items.filter(({ state }) => state === 'queued');
+  return queued.slice(0, queued.length > LONG_QUEUE ? LONG_QUEUE : 1);
+}
 
 /** Sends the outbox in order, one item at a time, and never gives up on one. */
 export class Drainer {
@@ -65,12 +75,19 @@ export class Drainer {
 
   private async sendQueued(): Promise<void> {
     const { outbox } = this.options;
-    for (let item = outbox.nextQueued(); item && !this.stopped; item = outbox.nextQueued()) {
-      const reply = await this.deliver(item);
-      if (this.stopped) return;
-      if (reply.outcome === 'failed') return outbox.noteFailure(item, reply.failure);
-      if (reply.outcome === 'ok') await outbox.settle(item, { state: 'sent', answer: reply.body });
-      else await outbox.settle(item, { state: 'rejected', answer: reply.refusal });
+    while (outbox.nextQueued() && !this.stopped) {
+      const answered: AnsweredItem[] = [];
+      for (const item of nextBatch(outbox)) {
+        const reply = await this.deliver(item);
+        if (this.stopped) return;
+        if (reply.outcome === 'failed') {
+          await outbox.settle(answered);
+          return outbox.noteFailure(item, reply.failure);
+        }
+        if (reply.outcome === 'ok') answered.push({ ...item, state: 'sent', answer: reply.body });
+        else answered.push({ ...item, state: 'rejected', answer: reply.refusal });
+      }
+      await outbox.settle(answered);
     }
   }
 

@@ -158,6 +158,25 @@ describe('staying signed in', () => {
   });
 });
 
+test('a long queue, killed and cut off again and again, is settled once and in order', async () => {
+  const { phone, network, drain, states, idsOnServer } = await phoneOn(await startServer());
+  const expected = Array.from({ length: 70 }, (_, index) => (index % 9 === 4 ? 'rejected' : 'sent'));
+  for (const state of expected) await phone.punch({ kind: 'out', ...(state === 'sent' ? GATE : FAR_AWAY) });
+
+  for (let steps = 5; phone.account.outbox.nextQueued(); steps += 7) {
+    network.script = [...Array(27).fill(null), 'lostReply'];
+    phone.killAfter(steps);
+    await phone.survives(drain());
+    await phone.restart();
+  }
+  const { items } = phone.account.outbox;
+  expect(states()).toEqual(expected);
+  expect(items.map(({ settledOrder }) => settledOrder)).toEqual(expected.map((_, index) => index + 1));
+  expect((await idsOnServer()).sort()).toEqual(
+    items.flatMap(({ state, id }) => (state === 'sent' ? id : [])).sort(),
+  );
+});
+
 test('a queue is sent only as its own user', async () => {
   const first = await withQueuedPunch();
   const second = await phoneOn(first.server, { sqlite: first.phone.sqlite });

@@ -1,12 +1,12 @@
 import type { Refusal, WriteBody } from '@workforce/core/api';
+import { indexById } from '@workforce/core/collections';
 import { putDraft } from './drafts';
 import type { Failure } from './http';
 import type { LocalDatabase } from './local-database';
-import { holdPhotos, type Photo } from './photos';
-
+import { holdPhotos, type Photo, releasePhotos } from './photos';
 import { putSetting, Settings } from './settings';
 
-export type Settlement<Result = unknown> =
+type Settlement<Result = unknown> =
   { state: 'sent'; answer: Result } | { state: 'rejected'; answer: Refusal };
 
 interface Content<Payload, Local> {
@@ -28,6 +28,8 @@ export type OutboxItem<Payload extends WriteBody = WriteBody, Local = unknown, R
   /** Counts settlements, so that a read can tell which of them it already reflects without trusting a clock. */
   settledOrder: number | null;
 } & ({ state: 'queued'; answer: null } | Settlement<Result>);
+
+export type AnsweredItem = Exclude<OutboxItem, { state: 'queued' }>;
 
 export interface Attachments {
   photos?: readonly Photo[];
@@ -106,21 +108,26 @@ export class Outbox {
       lastError,
       item.id,
     ]);
-    this.replace({ ...item, tries: item.tries + 1, lastError });
+    this.replace([{ ...item, tries: item.tries + 1, lastError }]);
   }
 
-  async settle(item: OutboxItem, settlement: Settlement): Promise<void> {
-    const settledOrder = this.settledCount + 1;
+  async settle(answered: readonly AnsweredItem[]): Promise<void> {
+    if (answered.length === 0) return;
+    const settled = answered.map((item, index) => ({ ...item, settledOrder: this.settledCount + index + 1 }));
+    const settledCount = this.settledCount + settled.length;
     await this.database.transaction(async (sql) => {
-      await sql.runAsync(
-        'UPDATE outbox SET state = ?, answer = ?, settledAt = ?, settledOrder = ? WHERE id = ?',
-        [settlement.state, JSON.stringify(settlement.answer), Date.now(), settledOrder, item.id],
-      );
-      await putSetting(sql, this.account, SETTLED_COUNT, settledOrder);
-      if (settlement.state === 'sent') await holdPhotos(sql, this.account, item.id, []);
+      for (const { id, state, answer, settledOrder } of settled) {
+        await sql.runAsync(
+          'UPDATE outbox SET state = ?, answer = ?, settledAt = ?, settledOrder = ? WHERE id = ?',
+          [state, JSON.stringify(answer), Date.now(), settledOrder, id],
+        );
+      }
+      await putSetting(sql, this.account, SETTLED_COUNT, settledCount);
+      const sentIds = settled.filter(({ state }) => state === 'sent').map(({ id }) => id);
+      await releasePhotos(sql, this.account, sentIds);
     });
-    this.settledCount = settledOrder;
-    this.replace({ ...item, ...settlement, settledOrder });
+    this.settledCount = settledCount;
+    this.replace(settled);
   }
 
   /** Removes a rejected item. A queued one can never be removed. */
@@ -128,7 +135,7 @@ export class Outbox {
     if (!this.items.some((item) => item.id === id && item.state === 'rejected')) return;
     await this.database.transaction(async (sql) => {
       await sql.runAsync('DELETE FROM outbox WHERE id = ?', [id]);
-      await holdPhotos(sql, this.account, id, []);
+      await releasePhotos(sql, this.account, [id]);
     });
     this.publish(
       this.items.filter((item) => item.id !== id),
@@ -159,15 +166,16 @@ export class Outbox {
     );
   }
 
-  private replace(changed: OutboxItem): void {
+  private replace(changed: readonly OutboxItem[]): void {
+    const byId = indexById(changed);
     this.publish(
-      this.items.map((item) => (item.id === changed.id ? changed : item)),
-      changed,
+      this.items.map((item) => byId.get(item.id) ?? item),
+      ...changed,
     );
   }
 
-  private publish(items: readonly OutboxItem[], changed: OutboxItem | null): void {
+  private publish(items: readonly OutboxItem[], ...changed: (OutboxItem | null)[]): void {
     this.items = items;
-    for (const listener of this.listeners) listener(changed);
+    for (const item of changed) for (const listener of this.listeners) listener(item);
   }
 }

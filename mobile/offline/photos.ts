@@ -25,6 +25,13 @@ export async function holdPhotos(
   }
 }
 
+export async function releasePhotos(sql: SqlConnection, account: string, holders: string[]): Promise<void> {
+  await sql.runAsync('DELETE FROM photos WHERE account = ? AND holder IN (SELECT value FROM json_each(?))', [
+    account,
+    JSON.stringify(holders),
+  ]);
+}
+
 /** Photos stay in SQLite, and are read one holder at a time: the picker's own files may be cleared at any moment. */
 export class PhotoStore {
   constructor(
