@@ -6,6 +6,9 @@ import { Stack } from './layout';
 import { pullToRefresh, ScreenEnd, ScreenFrame, type ScreenProps, ScreenTop, sheetStyles } from './screen';
 import { EmptyState, type EmptyStateProps } from './states';
 
+/** The library's own figure for phones. In a browser it would draw twice as far. */
+const DRAWN_AHEAD = 250;
+
 interface Props<Item> extends ScreenProps {
   items: readonly Item[];
   keyOf: (item: Item) => string;
@@ -46,6 +49,7 @@ export function ListScreen<Item>({
         key={listKey}
         data={items}
         keyExtractor={keyOf}
+        drawDistance={DRAWN_AHEAD}
         renderItem={({ item }) => <View style={sheetStyles.content}>{renderItem(item)}</View>}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
