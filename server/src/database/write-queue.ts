@@ -1,8 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import type { Db } from './tables';
 
 const MAX_WRITES_PER_COMMIT = 200;
+const ENOUGH_FOR_A_COMMIT = 8;
+const GATHER_MS = 10;
 
 interface WaitingWrite {
   /** Resolves to the function that hands the result over, which is called only after the commit. */
@@ -30,6 +32,7 @@ async function runInSavepoint(db: Db, write: WaitingWrite): Promise<() => void> 
  */
 export class WriteQueue {
   private readonly waiting: WaitingWrite[] = [];
+  private wasShared = false;
   private draining: Promise<void> | null = null;
 
   constructor(
@@ -53,10 +56,18 @@ export class WriteQueue {
     await this.draining;
   }
 
+  /** While many phones write, a commit waits a moment for company. A lone writer never waits. */
+  private async gather(): Promise<void> {
+    const until = performance.now() + (this.wasShared ? GATHER_MS : 0);
+    await setImmediate();
+    while (this.waiting.length < ENOUGH_FOR_A_COMMIT && performance.now() < until) await setTimeout(1);
+  }
+
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
-      await setImmediate();
+      await this.gather();
       const batch = this.waiting.splice(0, MAX_WRITES_PER_COMMIT);
+      this.wasShared = batch.length > 1;
       try {
         const settlers = await this.writer.connection().execute((db) => this.commit(db, batch));
         for (const settle of settlers) settle();
