@@ -154,11 +154,7 @@ test('offline, a missing out is added and edited, and a crew punch that ends dif
   await expect(phone.button('See the result')).toBeHidden();
 });
 
-test('someone who has just been disabled can still be given their last day', async ({
-  phone,
-  page,
-  demo,
-}) => {
+test('someone who has just been disabled can still be given their last day', async ({ phone, demo }) => {
   const adel = await hire(demo, 'Adel Zaki');
   const admin = await demo.as('admin');
   await admin.put(`/admin/users/${adel.user.id}`, { active: false });
